@@ -1,0 +1,11 @@
+import { createHash, createHmac } from 'node:crypto';
+
+/** For values that could be guessed, such as an address or a code: useless without the key. */
+export function keyedHash(key: string, value: string): string {
+  return createHmac('sha256', key).update(value).digest('base64url');
+}
+
+/** For random tokens, which nobody can guess. */
+export function tokenHash(token: string): string {
+  return createHash('sha256').update(token).digest('base64url');
+}

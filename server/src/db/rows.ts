@@ -1,0 +1,5 @@
+/** For statements that always give one row, such as an insert with `returning`. */
+export function onlyRow<Row>([row]: Row[]): Row {
+  if (!row) throw new Error('The statement returned no row.');
+  return row;
+}

@@ -1,0 +1,14 @@
+import { bigint, index, pgTable, text } from 'drizzle-orm/pg-core';
+
+import { instant } from './columns';
+
+/** One row for each use of a rolling limit, until it leaves the window. */
+export const limitUses = pgTable(
+  'limit_uses',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    key: text().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.key, table.expiresAt)],
+);

@@ -1,0 +1,36 @@
+import { ApiError, type ErrorBody } from '@whichdoor/core/api/errors';
+import type { ErrorRequestHandler, RequestHandler } from 'express';
+
+import type { ServerContext } from '../context';
+
+export const refuseUnknownRoute: RequestHandler = () => {
+  throw new ApiError('not_found', 'There is nothing at this address.');
+};
+
+/** Express and its body parser mark a bad request with a 4xx `status`. */
+function statusOf(error: unknown): number {
+  return error instanceof Error && 'status' in error ? Number(error.status) : 500;
+}
+
+function toApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) return error;
+  const status = statusOf(error);
+  if (status === 413) return new ApiError('too_large', 'That request is too large.');
+  if (status < 500) return new ApiError('invalid_input', "That request couldn't be read.");
+  return new ApiError('internal', 'Something went wrong on our side. Try again.');
+}
+
+export function answerWithError({ clock, logger }: ServerContext): ErrorRequestHandler {
+  return (error: unknown, _request, response, next) => {
+    if (response.headersSent) return next(error);
+
+    const { status, code, message, retryAt } = toApiError(error);
+    if (status >= 500) logger.error({ err: error }, 'Request failed');
+    if (retryAt) {
+      const seconds = Math.ceil((retryAt.getTime() - clock.now().getTime()) / 1000);
+      response.set('Retry-After', String(Math.max(1, seconds)));
+    }
+    const body: ErrorBody = { error: { code, message, retryAt: retryAt?.toISOString() } };
+    response.status(status).json(body);
+  };
+}

@@ -1,0 +1,12 @@
+import { SERVER_TIME_HEADER } from '@whichdoor/core/api/headers';
+import type { RequestHandler } from 'express';
+
+import type { Clock } from '../context';
+
+/** Nothing is cached unless its route says so. */
+export function defaultHeaders(clock: Clock): RequestHandler {
+  return (_request, response, next) => {
+    response.set({ 'Cache-Control': 'no-store', [SERVER_TIME_HEADER]: clock.now().toISOString() });
+    next();
+  };
+}

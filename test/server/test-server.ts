@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { createApp } from '@whichdoor/server/app';
+import { startSession } from '@whichdoor/server/auth/sessions';
+import { findOrCreateUser } from '@whichdoor/server/auth/users';
+import { migrateDatabase, openDatabase } from '@whichdoor/server/db/database';
+import { users } from '@whichdoor/server/db/schema/accounts';
+import { entitlements } from '@whichdoor/server/db/schema/entitlements';
+import { publishMap } from '@whichdoor/server/maps/publish';
+import { openMediaFolder } from '@whichdoor/server/media/media-folder';
+import { addProperties } from '@whichdoor/server/properties/catalogue';
+import { eq } from 'drizzle-orm';
+import { pino } from 'pino';
+import sharp from 'sharp';
+import supertest from 'supertest';
+
+import { createTestDatabase } from './database';
+import { createTestClock } from '../support/clock';
+import { propertyDetails } from '../support/properties';
+
+export function plainJpeg(width = 1200, height = 900) {
+  return sharp({ create: { width, height, channels: 3, background: 'tan' } })
+    .jpeg()
+    .toBuffer();
+}
+
+/** The real app on loopback, with a database, media folder, clock and inbox of its own. */
+export async function startTestServer({ options, ...overrides } = {}) {
+  const database = await createTestDatabase();
+  const inbox = [];
+  const logLines = [];
+  const sender = { send: async (message) => void inbox.unshift(message) };
+  const logger = pino({}, { write: (line) => logLines.push(line) });
+
+  const context = {
+    db: openDatabase(database.url, logger),
+    media: openMediaFolder(await mkdtemp(path.join(tmpdir(), 'whichdoor-media-'))),
+    clock: createTestClock(),
+    logger,
+    mailer: sender,
+    sms: sender,
+    options: {
+      hashKey: 'a key that only the tests use, of full length',
+      supportEmail: 'support@example.com',
+      requestsPerMinute: 100_000,
+      trustedProxies: 0,
+      phoneCountries: ['US', 'CA'],
+      ...options,
+    },
+    ...overrides,
+  };
+  const { db, clock } = context;
+  await migrateDatabase(db);
+
+  const app = createApp(context);
+  const listener = app.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  const url = `http://127.0.0.1:${listener.address().port}`;
+
+  return {
+    url,
+    databaseUrl: database.url,
+    app,
+    context,
+    db,
+    clock,
+    inbox,
+    logLines,
+    http: supertest(url),
+
+    /** Starts a session without the code, for tests of everything after sign-in. */
+    async addUser({ email = `${randomUUID()}@example.com`, role = 'user', pro = true } = {}) {
+      const user = await findOrCreateUser(db, email, clock.now());
+      await db.update(users).set({ role }).where(eq(users.id, user.id));
+      if (pro) {
+        const grant = { userId: user.id, source: 'grant', grantedAt: clock.now() };
+        await db.insert(entitlements).values(grant).onConflictDoNothing();
+      }
+      const token = await startSession(db, user.id, clock.now());
+      const http = supertest.agent(url).auth(token, { type: 'bearer' });
+      return { ...user, role, token, http };
+    },
+
+    async addProperty(details) {
+      const [added] = await addProperties(db, [propertyDetails(details)], clock.now());
+      return added.id;
+    },
+
+    async addMap(propertyId, { image, pins } = {}) {
+      return publishMap(context, { propertyId, pins, image: image ?? (await plainJpeg()) });
+    },
+
+    async stop() {
+      listener.closeAllConnections();
+      listener.close();
+      await db.$client.end();
+      await database.drop();
+      await rm(context.media.root, { recursive: true, force: true });
+    },
+  };
+}
