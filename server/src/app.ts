@@ -2,23 +2,33 @@ import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 
-import { requirePro, requireSession } from './auth/guards';
+import { accountRoutes } from './account/routes';
+import { refuseSuspended, requirePro, requireSession } from './auth/guards';
+import { signInRoutes } from './auth/routes';
 import type { ServerContext } from './context';
+import { entitlementRoutes } from './entitlements/routes';
 import { answerWithError, refuseUnknownRoute } from './http/errors';
 import { defaultHeaders } from './http/headers';
+import { limitRequests } from './limits/request-limit';
+import { logRequests } from './logging';
 import { mapImageRoutes } from './maps/image-routes';
 import { propertyRoutes } from './properties/routes';
+import { statusRoutes } from './status/routes';
 
 export function createApp(context: ServerContext): Express {
   const app = express();
   app.set('trust proxy', context.options.trustedProxies);
   app.set('etag', false);
+  app.use(logRequests(context.logger));
   app.use(helmet(), defaultHeaders(context.clock), compression(), express.json({ limit: '256kb' }));
 
   // A route is as guarded as its place in this list.
-  app.use(requireSession(context));
+  app.use(statusRoutes(context), signInRoutes(context));
 
-  app.use(requirePro);
+  app.use(requireSession(context), limitRequests(context));
+  app.use(accountRoutes(context), entitlementRoutes());
+
+  app.use(refuseSuspended(context), requirePro);
   app.use(mapImageRoutes(context));
   app.use(propertyRoutes(context));
 

@@ -1,6 +1,8 @@
 import type { Logger } from 'pino';
 
 import type { DatabasePool } from './db/database';
+import type { ProPolicy } from './entitlements/pro-policy';
+import type { AppStore, PlayStore } from './entitlements/stores';
 import type { MediaFolder } from './media/media-folder';
 import type { Mailer, SmsSender } from './messaging/senders';
 
@@ -34,5 +36,9 @@ export interface ServerContext extends CatalogueContext {
   logger: Logger;
   mailer: Mailer;
   sms?: SmsSender;
+  appStore?: AppStore;
+  playStore?: PlayStore;
+  /** Who has Pro. Without one it is `paidPro`. */
+  proPolicy?: ProPolicy;
   options: ServerOptions;
 }

@@ -24,3 +24,19 @@ export async function createTestDatabase() {
     drop: () => administer(`drop database ${name} with (force)`),
   };
 }
+
+/** The names of the tables in which any row, written as JSON, holds the text. */
+export async function tablesHolding(pool, text) {
+  const tables = await pool.query(
+    "select tablename from pg_tables where schemaname = 'public' order by tablename",
+  );
+  const holding = [];
+  for (const { tablename } of tables.rows) {
+    const { rowCount } = await pool.query(
+      `select from ${tablename} entry where strpos(to_jsonb(entry)::text, $1) > 0`,
+      [text],
+    );
+    if (rowCount > 0) holding.push(tablename);
+  }
+  return holding;
+}

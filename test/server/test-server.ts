@@ -6,19 +6,17 @@ import path from 'node:path';
 
 import { createApp } from '@whichdoor/server/app';
 import { startSession } from '@whichdoor/server/auth/sessions';
-import { findOrCreateUser } from '@whichdoor/server/auth/users';
+import { findOrCreateUser, setRole } from '@whichdoor/server/auth/users';
 import { migrateDatabase, openDatabase } from '@whichdoor/server/db/database';
-import { users } from '@whichdoor/server/db/schema/accounts';
-import { entitlements } from '@whichdoor/server/db/schema/entitlements';
+import { grantPro } from '@whichdoor/server/entitlements/service';
 import { publishMap } from '@whichdoor/server/maps/publish';
 import { openMediaFolder } from '@whichdoor/server/media/media-folder';
 import { addProperties } from '@whichdoor/server/properties/catalogue';
-import { eq } from 'drizzle-orm';
 import { pino } from 'pino';
 import sharp from 'sharp';
 import supertest from 'supertest';
 
-import { createTestDatabase } from './database';
+import { createTestDatabase, tablesHolding } from './database';
 import { createTestClock } from '../support/clock';
 import { propertyDetails } from '../support/properties';
 
@@ -71,15 +69,13 @@ export async function startTestServer({ options, ...overrides } = {}) {
     inbox,
     logLines,
     http: supertest(url),
+    tablesHolding: (text) => tablesHolding(db.$client, text),
 
     /** Starts a session without the code, for tests of everything after sign-in. */
     async addUser({ email = `${randomUUID()}@example.com`, role = 'user', pro = true } = {}) {
       const user = await findOrCreateUser(db, email, clock.now());
-      await db.update(users).set({ role }).where(eq(users.id, user.id));
-      if (pro) {
-        const grant = { userId: user.id, source: 'grant', grantedAt: clock.now() };
-        await db.insert(entitlements).values(grant).onConflictDoNothing();
-      }
+      await setRole(db, user, role);
+      if (pro) await grantPro(db, user.id, clock.now());
       const token = await startSession(db, user.id, clock.now());
       const http = supertest.agent(url).auth(token, { type: 'bearer' });
       return { ...user, role, token, http };

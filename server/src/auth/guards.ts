@@ -1,9 +1,10 @@
 import type { User } from '@whichdoor/core/api/auth';
-import { ApiError } from '@whichdoor/core/api/errors';
+import { refusal } from '@whichdoor/core/api/refusals';
 import type { Request, RequestHandler, Response } from 'express';
 
 import type { ServerContext } from '../context';
-import { findCaller, type Caller } from './sessions';
+import { prepareFindCaller, type Caller } from './sessions';
+import { suspendedRefusal } from './suspensions';
 
 declare module 'express-serve-static-core' {
   interface Locals {
@@ -20,25 +21,30 @@ export function signedInUser(response: Response): User {
   return response.locals.caller.user;
 }
 
-export function requireSession({ db, clock }: ServerContext): RequestHandler {
+export function requireSession(context: ServerContext): RequestHandler {
+  const findCaller = prepareFindCaller(context);
   return async (request, response, next) => {
     const token = bearerToken(request);
-    const caller = token ? await findCaller(db, token, clock.now()) : null;
-    if (!caller) throw new ApiError('not_signed_in', 'Sign in to continue.');
+    const caller = token ? await findCaller(token) : null;
+    if (!caller) throw refusal('notSignedIn');
     response.locals.caller = caller;
     next();
   };
 }
 
+export function refuseSuspended({ options }: ServerContext): RequestHandler {
+  return (_request, response, next) => {
+    if (response.locals.caller.isSuspended) throw suspendedRefusal(options.supportEmail);
+    next();
+  };
+}
+
 export const requirePro: RequestHandler = (_request, response, next) => {
-  if (!response.locals.caller.hasPro)
-    {throw new ApiError('pro_required', 'This needs Whichdoor Pro.');}
+  if (!response.locals.caller.hasPro) throw refusal('proRequired');
   next();
 };
 
 export const requireModerator: RequestHandler = (_request, response, next) => {
-  if (signedInUser(response).role !== 'moderator') {
-    throw new ApiError('forbidden', 'Only moderators can do this.');
-  }
+  if (signedInUser(response).role !== 'moderator') throw refusal('moderatorsOnly');
   next();
 };

@@ -1,4 +1,10 @@
-import { createHash, createHmac } from 'node:crypto';
+import { createHash, createHmac, randomBytes } from 'node:crypto';
+
+const TOKEN_BYTES = 32;
+
+export function randomToken(): string {
+  return randomBytes(TOKEN_BYTES).toString('base64url');
+}
 
 /** For values that could be guessed, such as an address or a code: useless without the key. */
 export function keyedHash(key: string, value: string): string {

@@ -1,41 +1,71 @@
-import { randomBytes } from 'node:crypto';
-
 import type { User } from '@whichdoor/core/api/auth';
 import { addDays } from 'date-fns/addDays';
-import { and, eq, gt } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
-import { tokenHash } from './hashing';
+import type { ServerContext } from '../context';
+import { randomToken, tokenHash } from './hashing';
 import { toUser } from './users';
 import type { Database } from '../db/database';
-import { sessions, users } from '../db/schema/accounts';
+import { sessions, suspensions, users } from '../db/schema/accounts';
 import { entitlements } from '../db/schema/entitlements';
+import { paidPro } from '../entitlements/pro-policy';
 
-const SESSION_DAYS = 90;
-const TOKEN_BYTES = 32;
+/** A session ends this long after it was last used. */
+export const SESSION_DAYS = 90;
 
 export interface Caller {
   user: User;
+  sessionId: string;
   hasPro: boolean;
+  isSuspended: boolean;
 }
 
 export async function startSession(db: Database, userId: string, now: Date): Promise<string> {
-  const token = randomBytes(TOKEN_BYTES).toString('base64url');
+  const token = randomToken();
   await db
     .insert(sessions)
     .values({ tokenHash: tokenHash(token), userId, expiresAt: addDays(now, SESSION_DAYS) });
   return token;
 }
 
-export async function findCaller(db: Database, token: string, now: Date): Promise<Caller | null> {
-  const [row] = await db
-    .select({ user: users, proSource: entitlements.source })
+async function renewSession(db: Database, sessionId: string, now: Date): Promise<void> {
+  await db
+    .update(sessions)
+    .set({ expiresAt: addDays(now, SESSION_DAYS) })
+    .where(eq(sessions.tokenHash, sessionId));
+}
+
+export async function endSession(db: Database, sessionId: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.tokenHash, sessionId));
+}
+
+type FindCaller = (token: string) => Promise<Caller | null>;
+
+/** Runs before every request, so it is one prepared read, and a write at most once a day. */
+export function prepareFindCaller({ db, clock, proPolicy = paidPro }: ServerContext): FindCaller {
+  const selectSession = db
+    .select({
+      user: users,
+      expiresAt: sessions.expiresAt,
+      proSource: entitlements.source,
+      suspendedAt: suspensions.suspendedAt,
+    })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(entitlements, eq(entitlements.userId, users.id))
-    .where(and(eq(sessions.tokenHash, tokenHash(token)), gt(sessions.expiresAt, now)));
-  if (!row) return null;
-  return {
-    user: toUser(row.user),
-    hasPro: row.proSource !== null || row.user.role === 'moderator',
+    .leftJoin(suspensions, eq(suspensions.userId, users.id))
+    .where(eq(sessions.tokenHash, sql.placeholder('sessionId')))
+    .prepare('find_caller');
+
+  return async (token) => {
+    const now = clock.now();
+    const sessionId = tokenHash(token);
+    const [row] = await selectSession.execute({ sessionId });
+    if (!row || row.expiresAt <= now) return null;
+    if (row.expiresAt < addDays(now, SESSION_DAYS - 1)) await renewSession(db, sessionId, now);
+
+    const user = toUser(row.user);
+    const hasPro = proPolicy.hasPro(user, row.proSource !== null);
+    return { user, sessionId, hasPro, isSuspended: row.suspendedAt !== null };
   };
 }

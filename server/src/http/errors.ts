@@ -2,10 +2,19 @@ import { ApiError, type ErrorBody } from '@whichdoor/core/api/errors';
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 
 import type { ServerContext } from '../context';
+import { isDatabaseOutage } from '../db/outage';
+import { loggable } from '../logging';
 
 export const refuseUnknownRoute: RequestHandler = () => {
   throw new ApiError('not_found', 'There is nothing at this address.');
 };
+
+/** For `catch`: turns the failure of something we depend on into a 503 that keeps its cause. */
+export function failAsUnavailable(message: string): (cause: unknown) => never {
+  return (cause) => {
+    throw Object.assign(new ApiError('unavailable', message), { cause });
+  };
+}
 
 /** Express and its body parser mark a bad request with a 4xx `status`. */
 function statusOf(error: unknown): number {
@@ -14,6 +23,9 @@ function statusOf(error: unknown): number {
 
 function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
+  if (isDatabaseOutage(error)) {
+    return new ApiError('unavailable', 'Whichdoor is unavailable for a moment. Try again.');
+  }
   const status = statusOf(error);
   if (status === 413) return new ApiError('too_large', 'That request is too large.');
   if (status < 500) return new ApiError('invalid_input', "That request couldn't be read.");
@@ -25,7 +37,7 @@ export function answerWithError({ clock, logger }: ServerContext): ErrorRequestH
     if (response.headersSent) return next(error);
 
     const { status, code, message, retryAt } = toApiError(error);
-    if (status >= 500) logger.error({ err: error }, 'Request failed');
+    if (status >= 500) logger.error({ error: loggable(error) }, 'Request failed');
     if (retryAt) {
       const seconds = Math.ceil((retryAt.getTime() - clock.now().getTime()) / 1000);
       response.set('Retry-After', String(Math.max(1, seconds)));

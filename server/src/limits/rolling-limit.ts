@@ -1,25 +1,23 @@
-import { and, asc, eq, gt } from 'drizzle-orm';
+import { limitRefusal, type RollingLimit } from '@whichdoor/core/rolling-limits';
+import { and, count, eq, gt, min } from 'drizzle-orm';
 
 import type { Database } from '../db/database';
 import { takeTurn } from '../db/locks';
+import { onlyRow } from '../db/rows';
 import { limitUses } from '../db/schema/limits';
 
-export interface RollingLimit {
-  name: string;
-  uses: number;
-  windowMs: number;
-}
-
 export interface Allowance {
+  /** At least one. */
   left: number;
   /** When a use next leaves the window. */
   refillsAt: Date;
   spend(): Promise<void>;
+  reset(): Promise<void>;
 }
 
 /**
- * Reads what `holder` has left of a limit, and keeps everyone else out of it until the
- * transaction ends. Only `spend` counts, so a refusal never lengthens the wait.
+ * Refuses if `holder` has nothing left of a limit, and otherwise keeps everyone else out of it
+ * until the transaction ends. Only `spend` counts, so a refusal never lengthens the wait.
  */
 export async function holdAllowance(
   transaction: Database,
@@ -31,17 +29,22 @@ export async function holdAllowance(
   const expiresAt = new Date(now.getTime() + limit.windowMs);
 
   await takeTurn(transaction, key);
-  const uses = await transaction
-    .select({ expiresAt: limitUses.expiresAt })
+  const { used, firstExpiry } = await transaction
+    .select({ used: count(), firstExpiry: min(limitUses.expiresAt) })
     .from(limitUses)
     .where(and(eq(limitUses.key, key), gt(limitUses.expiresAt, now)))
-    .orderBy(asc(limitUses.expiresAt));
+    .then(onlyRow);
+  const refillsAt = firstExpiry ?? expiresAt;
+  if (used >= limit.uses) throw limitRefusal(limit, refillsAt);
 
   return {
-    left: Math.max(0, limit.uses - uses.length),
-    refillsAt: uses[0]?.expiresAt ?? expiresAt,
+    left: limit.uses - used,
+    refillsAt,
     async spend() {
       await transaction.insert(limitUses).values({ key, expiresAt });
+    },
+    async reset() {
+      await transaction.delete(limitUses).where(eq(limitUses.key, key));
     },
   };
 }

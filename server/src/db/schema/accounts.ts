@@ -10,13 +10,18 @@ export const users = pgTable('users', {
   createdAt: instant().notNull(),
 });
 
+/** For rows that go when their account goes. */
+export const ownedByUser = {
+  userId: uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' }),
+};
+
 export const sessions = pgTable(
   'sessions',
   {
     tokenHash: text().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    ...ownedByUser,
     expiresAt: instant().notNull(),
   },
   (table) => [index().on(table.userId)],
@@ -31,5 +36,8 @@ export const signInCodes = pgTable('sign_in_codes', {
 /** Keyed by a hash of the sign-in address, so that it outlasts the account. */
 export const suspensions = pgTable('suspensions', {
   addressHash: text().primaryKey(),
+  userId: uuid()
+    .unique('suspensions_user_id_unique')
+    .references(() => users.id, { onDelete: 'set null' }),
   suspendedAt: instant().notNull(),
 });

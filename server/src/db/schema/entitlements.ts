@@ -1,20 +1,30 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import { users } from './accounts';
 import { instant } from './columns';
 
-export const entitlements = pgTable(
-  'entitlements',
+export const entitlements = pgTable('entitlements', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  source: text({ enum: ['grant', 'app_store', 'play_store'] }).notNull(),
+  grantedAt: instant().notNull(),
+});
+
+/** The accounts that one purchase has unlocked. */
+export const purchaseSeats = pgTable(
+  'purchase_seats',
   {
-    userId: uuid()
-      .primaryKey()
-      .references(() => users.id, { onDelete: 'cascade' }),
-    source: text({ enum: ['grant', 'app_store', 'play_store'] }).notNull(),
-    /** A hash that names the iOS purchase or the Android install. */
-    purchaseKey: text(),
-    grantedAt: instant().notNull(),
+    /** Names the iOS purchase or the Android install. */
+    purchaseHash: text().notNull(),
+    addressHash: text().notNull(),
+    /** Set when the account is deleted. */
+    expiresAt: instant(),
   },
-  (table) => [index().on(table.purchaseKey)],
+  (table) => [
+    primaryKey({ columns: [table.purchaseHash, table.addressHash] }),
+    index().on(table.addressHash),
+  ],
 );
 
 export const entitlementChallenges = pgTable('entitlement_challenges', {

@@ -1,4 +1,4 @@
-import { bigint, index, pgTable, text } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 
 import { instant } from './columns';
 
@@ -12,3 +12,10 @@ export const limitUses = pgTable(
   },
   (table) => [index().on(table.key, table.expiresAt)],
 );
+
+/** In the shape that rate-limiter-flexible expects. A migration makes it unlogged. */
+export const requestCounts = pgTable('request_counts', {
+  key: text().primaryKey(),
+  points: integer().notNull().default(0),
+  expire: bigint({ mode: 'number' }),
+});

@@ -42,13 +42,17 @@ export const properties = pgTable(
   ],
 );
 
+export const aboutProperty = {
+  propertyId: uuid()
+    .notNull()
+    .references(() => properties.id),
+};
+
 export const propertyMaps = pgTable(
   'property_maps',
   {
     id: uuid().primaryKey(),
-    propertyId: uuid()
-      .notNull()
-      .references(() => properties.id),
+    ...aboutProperty,
     imagePath: text().notNull(),
     width: integer().notNull(),
     height: integer().notNull(),

@@ -1,0 +1,105 @@
+import { emailSchema, type User } from '@whichdoor/core/api/auth';
+import { ApiError, parseInput } from '@whichdoor/core/api/errors';
+import { phoneSchema } from '@whichdoor/core/phone';
+import type { Command } from 'commander';
+
+import { keyedHash } from '../auth/hashing';
+import { liftSuspension, suspend } from '../auth/suspensions';
+import { findOrCreateUser, findUser, grantModerator, setRole } from '../auth/users';
+import type { CatalogueContext } from '../context';
+import type { Database } from '../db/database';
+import { grantPro, revokePro } from '../entitlements/service';
+import { readHashKey } from '../settings';
+
+interface AccountCommand {
+  name: string;
+  description: string;
+  /** Gives the line to print. */
+  run(context: CatalogueContext, authSubject: string): Promise<string>;
+}
+
+function parseAuthSubject(address: string): string {
+  const looksLikePhone = /^[\d\s()+.-]+$/.test(address);
+  return parseInput(looksLikePhone ? phoneSchema : emailSchema, address);
+}
+
+async function requireUser(db: Database, authSubject: string): Promise<User> {
+  const user = await findUser(db, authSubject);
+  if (!user) throw new ApiError('not_found', `${authSubject} has no account.`);
+  return user;
+}
+
+function hashAddress(authSubject: string): string {
+  return keyedHash(readHashKey(process.env), authSubject);
+}
+
+const ACCOUNT_COMMANDS: AccountCommand[] = [
+  {
+    name: 'grant-moderator',
+    description: 'let an account review uploads and correct properties',
+    async run({ db, clock }, authSubject) {
+      await grantModerator(db, authSubject, clock.now());
+      return `${authSubject} is a moderator.`;
+    },
+  },
+  {
+    name: 'revoke-moderator',
+    description: 'make a moderator an ordinary user again',
+    async run({ db }, authSubject) {
+      await setRole(db, await requireUser(db, authSubject), 'user');
+      return `${authSubject} is not a moderator.`;
+    },
+  },
+  {
+    name: 'grant-pro',
+    description: 'give an account Pro without a purchase',
+    async run({ db, clock }, authSubject) {
+      const user = await findOrCreateUser(db, authSubject, clock.now());
+      await grantPro(db, user.id, clock.now());
+      return `${authSubject} has Pro.`;
+    },
+  },
+  {
+    name: 'revoke-pro',
+    description: 'take Pro away from an account',
+    async run({ db }, authSubject) {
+      const user = await requireUser(db, authSubject);
+      await revokePro(db, user.id);
+      return user.role === 'moderator'
+        ? `${authSubject} keeps Pro only while they are a moderator.`
+        : `${authSubject} no longer has Pro.`;
+    },
+  },
+  {
+    name: 'suspend',
+    description: 'block an address, even if its account is deleted and made again',
+    async run({ db, clock }, authSubject) {
+      await suspend(db, { authSubject, addressHash: hashAddress(authSubject) }, clock.now());
+      return `${authSubject} is suspended.`;
+    },
+  },
+  {
+    name: 'unsuspend',
+    description: 'undo a suspension',
+    async run({ db }, authSubject) {
+      const wasSuspended = await liftSuspension(db, hashAddress(authSubject));
+      return `${authSubject} ${wasSuspended ? 'is no longer' : 'was not'} suspended.`;
+    },
+  },
+];
+
+export function addAccountCommands(
+  program: Command,
+  openContext: () => Promise<CatalogueContext>,
+): void {
+  for (const { name, description, run } of ACCOUNT_COMMANDS) {
+    program
+      .command(name)
+      .description(description)
+      .argument('<address>', 'an email address or a phone number')
+      .action(async (address: string) => {
+        const authSubject = parseAuthSubject(address);
+        console.log(await run(await openContext(), authSubject));
+      });
+  }
+}
