@@ -1,0 +1,77 @@
+import { ApiError, parseInput } from '@whichdoor/core/api/errors';
+import {
+  residentInputSchema,
+  resIdSchema,
+  type ResidentInput,
+} from '@whichdoor/core/api/residents';
+import { z } from 'zod';
+
+import { ADDRESS_TITLES, tidyAddress, tidyName } from './address';
+import { parseDecimal } from './decimal';
+import type { RowFormat } from './run-import';
+
+function numbered(...words: string[]): string[] {
+  return words.flatMap((word) => [`${word} number`, `${word} no`, word]);
+}
+
+const COLUMNS = {
+  resId: { titles: ['res id', 'resident id'] },
+  firstName: { titles: ['first name', 'given name', 'first'] },
+  street: { titles: ADDRESS_TITLES.street },
+  city: { titles: ADDRESS_TITLES.city, optional: true },
+  region: { titles: ADDRESS_TITLES.region, optional: true },
+  postalCode: { titles: ADDRESS_TITLES.postalCode, optional: true },
+  phone: { titles: numbered('phone', 'mobile', 'mobile phone', 'cell', 'cell phone', 'telephone') },
+  unitNumber: { titles: numbered('unit', 'apt', 'apartment') },
+  buildingNumber: { titles: numbered('building', 'bldg'), optional: true },
+  unitFloor: { titles: numbered('unit floor', 'floor'), optional: true },
+  gateCode: { titles: ['gate code', 'access code', 'entry code'], optional: true },
+  deliveryNotes: {
+    titles: ['delivery notes', 'delivery note', 'delivery instructions', 'instructions', 'notes'],
+    optional: true,
+  },
+  propertyId: { titles: ['property id'], optional: true },
+  active: { titles: ['active', 'is active', 'status'], optional: true },
+};
+
+const activeSchema = z
+  .stringbool({
+    truthy: ['yes', 'y', 'true', 't', '1', 'active'],
+    falsy: ['no', 'n', 'false', 'f', '0', 'inactive'],
+    error: 'Active must be yes or no.',
+  })
+  .optional();
+
+/** What a tool makes of "0412" once it takes it for a number: "412.0", or "4.12E+02". */
+const REWRITTEN_AS_NUMBER = /^\d+\.(0+|\d+E\+\d+)$/i;
+
+function refuseRewritten(label: string, text = ''): void {
+  if (REWRITTEN_AS_NUMBER.test(text)) {
+    throw new ApiError(
+      'invalid_input',
+      `${label} was saved as a number, and may have lost digits: export the column as text.`,
+    );
+  }
+}
+
+/** No message here repeats a cell, since the report must not show a phone or a gate code. */
+export const RESIDENT_ROWS: RowFormat<keyof typeof COLUMNS, ResidentInput & { resId: string }> = {
+  columns: COLUMNS,
+  keyName: 'ResID',
+  keyOf: ({ resId }) => resId,
+
+  parse(values) {
+    const resId = parseInput(resIdSchema, values.resId);
+    refuseRewritten('The unit', values.unitNumber);
+    refuseRewritten('The building', values.buildingNumber);
+    refuseRewritten('The gate code', values.gateCode);
+    const profile = parseInput(residentInputSchema, {
+      ...values,
+      ...tidyAddress(values),
+      firstName: values.firstName && tidyName(values.firstName),
+      unitFloor: parseDecimal(values.unitFloor),
+      active: parseInput(activeSchema, values.active),
+    });
+    return { ...profile, resId };
+  },
+};

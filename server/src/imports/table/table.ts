@@ -1,0 +1,98 @@
+import { stat } from 'node:fs/promises';
+import path from 'node:path';
+
+import { ApiError } from '@whichdoor/core/api/errors';
+
+import { cellText } from './cell-text';
+import { readCsv } from './csv';
+import type { Cell, Grid, Lines } from './grid';
+import { findHeader, type Columns, type Header } from './header';
+import { readWorkbook } from './xlsx';
+
+export interface TableChoices {
+  /** Column titles by field, in place of the known ones. */
+  titles?: Record<string, string>;
+  sheet?: string;
+}
+
+/** An empty cell and a missing column both give undefined. */
+export type RowValues<Field extends string> = Partial<Record<Field, string>>;
+
+export interface TableRow<Field extends string> {
+  lines: Lines;
+  /** Throws an ApiError where the cells can't be trusted. */
+  read(): RowValues<Field>;
+}
+
+export interface Table<Field extends string> {
+  header: Header;
+  rows: AsyncIterable<TableRow<Field>>;
+}
+
+const WORKBOOKS = ['.xlsx', '.xlsm'];
+const OTHER_SPREADSHEETS = ['.xls', '.xlsb', '.ods', '.numbers'];
+
+async function readGrids(file: string): Promise<Grid[]> {
+  const found = await stat(file).catch(() => undefined);
+  if (!found?.isFile()) throw new ApiError('not_found', `There is no file at ${file}.`);
+
+  const extension = path.extname(file).toLowerCase();
+  if (OTHER_SPREADSHEETS.includes(extension)) {
+    throw new ApiError('invalid_input', `Save this ${extension} file as XLSX or CSV first.`);
+  }
+  return WORKBOOKS.includes(extension) ? readWorkbook(file) : readCsv(file);
+}
+
+function withChosenTitles(known: Columns<string>, chosen: Record<string, string>): Columns<string> {
+  const columns = { ...known };
+  for (const [field, title] of Object.entries(chosen)) {
+    if (!Object.hasOwn(known, field)) {
+      const fields = Object.keys(known).join(', ');
+      throw new ApiError('invalid_input', `"${field}" is not one of the fields ${fields}.`);
+    }
+    columns[field] = { titles: [title] };
+  }
+  return columns;
+}
+
+function isBlank(cell: Cell): boolean {
+  return String(cell).trim() === '';
+}
+
+function readValues({ titles, positions }: Header, cells: Cell[]): RowValues<string> {
+  if (!cells.slice(titles.length).every(isBlank)) {
+    throw new ApiError(
+      'invalid_input',
+      'It has more cells than the header: put quotation marks around a value that holds a separator.',
+    );
+  }
+  const values: RowValues<string> = {};
+  for (const [field, position] of positions) {
+    values[field] = cellText(cells[position] ?? '', titles[position] ?? field);
+  }
+  return values;
+}
+
+async function* rowsBelow(header: Header): AsyncGenerator<TableRow<string>> {
+  let rowIndex = 0;
+  for await (const { lines, cells } of header.grid.rows()) {
+    if (rowIndex > header.rowIndex && !cells.every(isBlank)) {
+      yield { lines, read: () => readValues(header, cells) };
+    }
+    rowIndex += 1;
+  }
+}
+
+/** Finds the table in a CSV or XLSX file. CSV rows are read as they are asked for. */
+export async function openTable<Field extends string>(
+  file: string,
+  columns: Columns<Field>,
+  { titles = {}, sheet }: TableChoices = {},
+): Promise<Table<Field>> {
+  const grids = (await readGrids(file)).filter((grid) => !sheet || grid.sheet === sheet);
+  if (sheet && grids.length === 0) {
+    throw new ApiError('not_found', `${file} has no sheet named "${sheet}".`);
+  }
+  const header = findHeader(grids, withChosenTitles(columns, titles));
+  return { header, rows: rowsBelow(header) };
+}
