@@ -60,6 +60,7 @@ export async function runImport<Field extends string, Item>(
   let batch: Entry<Item>[] = [];
   let skipped = 0;
   for await (const row of rows) {
+    job.reporter.reached(row.lines.first);
     try {
       batch.push(toEntry(row));
     } catch (error) {
@@ -70,7 +71,6 @@ export async function runImport<Field extends string, Item>(
     if (batch.length === BATCH_SIZE) {
       await save(batch);
       batch = [];
-      job.reporter.reached(row.lines.last);
     }
   }
   if (batch.length > 0) await save(batch);

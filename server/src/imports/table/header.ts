@@ -46,12 +46,13 @@ function readAsHeader(grid: Grid, rowIndex: number, columns: Columns<string>): H
   return { grid, rowIndex, titles, positions, missingFields };
 }
 
+/** Quotes no cell, since the row that comes closest may be a resident's. */
 function explainMissingHeader(candidates: Header[], columns: Columns<string>): string {
   const [closest] = candidates.toSorted((a, b) => b.positions.size - a.positions.size);
   if (closest && closest.positions.size >= TITLES_THAT_MAKE_A_HEADER) {
-    const { missingFields, titles } = closest;
+    const { missingFields } = closest;
     return (
-      `There is no column for ${missingFields.join(', ')} among ${quoteAll(titles)}: ` +
+      `The header has no column for ${missingFields.join(', ')}: ` +
       `add it, or name it with --column ${missingFields[0]}="TITLE".`
     );
   }

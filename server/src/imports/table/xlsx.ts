@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
 
 import { ApiError } from '@whichdoor/core/api/errors';
-import { formatValue, readXlsx, type CellValue, type Sheet } from 'hucre';
+import { readXlsx, type CellValue, type Sheet } from 'hucre';
+import { format } from 'numfmt';
 
 import { HEADER_SEARCH_ROWS, type Cell, type Grid } from './grid';
 
@@ -11,7 +12,8 @@ const PADS_WITH_ZEROS = /^[^.,%]*00[^.,%]*$/;
 function toCell(value: CellValue, numberFormat = ''): Cell {
   if (value instanceof Date) return value;
   const isPadded = Number.isInteger(value) && PADS_WITH_ZEROS.test(numberFormat);
-  return isPadded ? formatValue(value, numberFormat) : String(value ?? '');
+  // hucre's own formatter drops a literal "*", which ends many gate codes.
+  return isPadded ? format(numberFormat, value) : String(value ?? '');
 }
 
 function cellsOf({ rows, cells, merges = [] }: Sheet): Cell[][] {
