@@ -1,6 +1,5 @@
 import { drawRoof } from './buildings';
 import type { Size } from './geometry';
-import type { AmenityKind } from './layouts';
 import { lettering } from './lettering';
 import type { Scheme } from './schemes';
 import { at, circle, line, path, rectangle, stroke } from './svg';
@@ -85,7 +84,7 @@ interface Amenity {
   draw(size: Size, scheme: Scheme): string[];
 }
 
-export const AMENITIES: Record<AmenityKind, Amenity> = {
+export const AMENITIES = {
   office: { size: { width: 124, height: 84 }, draw: drawOffice },
   pool: { size: { width: 156, height: 106 }, draw: drawPool },
   mail: { size: { width: 52, height: 48 }, draw: drawMail },
@@ -93,4 +92,6 @@ export const AMENITIES: Record<AmenityKind, Amenity> = {
   playground: { size: { width: 112, height: 72 }, draw: drawPlayground },
   gate: { size: { width: 88, height: 22 }, draw: drawGate },
   compass: { size: { width: 64, height: 64 }, draw: drawCompass },
-};
+} satisfies Record<string, Amenity>;
+
+export type AmenityKind = keyof typeof AMENITIES;

@@ -45,6 +45,10 @@ export function step({ x, y, angle }: Pose, ahead: number, right: number): Pose 
   return { x: x + ahead * cos - right * sin, y: y + ahead * sin + right * cos, angle };
 }
 
+export function around(center: Point, radius: number, angles: number[]): Point[] {
+  return angles.map((angle) => step({ ...center, angle }, radius, 0));
+}
+
 /** Where a point lies for one who stands at the pose: x is ahead, y is to the right. */
 export function seenFrom(pose: Pose, point: Point): Point {
   return step({ x: 0, y: 0, angle: -pose.angle }, point.x - pose.x, point.y - pose.y);

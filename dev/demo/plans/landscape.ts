@@ -3,17 +3,18 @@ import { pick, type Random } from './random';
 import { ROAD_WIDTH, WALK_WIDTH } from './roads';
 import type { Scheme } from './schemes';
 import type { Site } from './site';
-import { circle, line, path, through } from './svg';
+import { circle, group, line, path, through } from './svg';
 
 interface Tree extends Point {
   radius: number;
 }
 
-const GROVES = 90;
-const TRIES_PER_GROVE = 14;
+const GROVES = 120;
+const TRIES_PER_GROVE = 15;
 const GROVE_RADIUS = 62;
 const LOBES = 9;
 const SHORE_WIDTH = 14;
+const SHALLOWS_WIDTH = 20;
 
 function hasRoom(site: Site, tree: Tree): boolean {
   const clears = (course: Point[], width: number): boolean =>
@@ -68,5 +69,11 @@ export function drawWaters({ waters }: Site, scheme: Scheme): string {
   return [
     ...waters.map(({ course, width }) => line(through(course), scheme.walk, width + SHORE_WIDTH)),
     ...waters.map(({ course, width }) => line(through(course), scheme.water, width)),
+    group(
+      { opacity: 0.07 },
+      ...waters.map(({ course, width }) =>
+        line(through(course), '#003C6E', width - 2 * SHALLOWS_WIDTH),
+      ),
+    ),
   ].join('');
 }

@@ -95,10 +95,14 @@ export function drawPlan(title: Title, [layout, schemeName, shape, labeling, sid
   return { width, height, drawing, pins };
 }
 
-export function renderPlan({ width, height, drawing }: Plan): Promise<Buffer> {
+export function pixelsFor({ width, height }: Size): Size {
   const scale = PHOTO_MAX_EDGE / Math.max(width, height);
-  const pixels = { width: width * scale, height: height * scale };
-  return sharp(svgDocument(pixels, { x: 0, y: 0, width, height }, drawing))
-    .jpeg({ quality: 92 })
-    .toBuffer();
+  return { width: Math.round(width * scale), height: Math.round(height * scale) };
+}
+
+/** A JPEG like the file that a leasing office hands out. */
+export function renderPlan({ width, height, drawing }: Plan): Promise<Buffer> {
+  const view = { x: 0, y: 0, width, height };
+  const svg = svgDocument(pixelsFor(view), view, drawing);
+  return sharp(svg).jpeg({ quality: 92 }).toBuffer();
 }

@@ -1,12 +1,4 @@
-import {
-  distance,
-  distanceToBox,
-  seenFrom,
-  step,
-  TRACE_STEP,
-  type Box,
-  type Pose,
-} from './geometry';
+import { distance, seenFrom, step, TRACE_STEP, type Box, type Pose } from './geometry';
 import { pick, type Random } from './random';
 import type { Scheme } from './schemes';
 import type { Building, Site } from './site';
@@ -19,26 +11,20 @@ const STALL = { width: 12, height: 24 };
 const CAR_COLORS = ['#FFFFFF', '#F1F2F4', '#4B5563', '#B5524A', '#5B82B0', '#2F3640'];
 const SHARE_OF_STALLS_TAKEN = 0.3;
 
-function stallsInFrontOf(building: Building, road: Pose[]): Box[] {
-  const { frontage } = building;
-  const side = Math.sign(seenFrom(frontage, building).y);
-  const offset = (side * (ROAD_WIDTH + STALL.height)) / 2;
-  return road
+/** The row of stalls in front of a building. It follows the road around a bend. */
+export function placeStalls(roads: Pose[][], building: Building): Box[] {
+  const offset = (ROAD_WIDTH + STALL.height) / 2;
+  const stallBeside = (pose: Pose): Box => {
+    const side = Math.sign(seenFrom(pose, building).y);
+    return { ...step(pose, 0, side * offset), ...STALL };
+  };
+  return roads
+    .filter((road) => road.includes(building.frontage))
+    .flat()
     .filter((_, index) => index % (STALL.width / TRACE_STEP) === 0)
-    .filter((pose) => distance(pose, frontage) < building.width * 0.45)
-    .map((pose) => ({ ...step(pose, 0, offset), ...STALL }));
-}
-
-/** A row in front of each building, less the stalls that would block a junction. */
-export function placeStalls(roads: Pose[][], buildings: Building[]): Box[] {
-  const stalls = roads.flatMap((road) =>
-    buildings
-      .filter((building) => road.includes(building.frontage))
-      .flatMap((building) => stallsInFrontOf(building, road)),
-  );
-  const roadway = roads.flat();
-  const clearance = ROAD_WIDTH / 2 - 1;
-  return stalls.filter((stall) => roadway.every((pose) => distanceToBox(pose, stall) > clearance));
+    .filter((pose) => distance(pose, building.frontage) < building.width)
+    .map(stallBeside)
+    .filter((stall) => Math.abs(seenFrom(building, stall).x) < building.width / 2 - 8);
 }
 
 function drawCar(stall: Box, fill: string): string {
@@ -54,7 +40,9 @@ export function drawRoads({ roads, walks, stalls }: Site, scheme: Scheme, random
   const roadway = roads.map(through).join('');
   // Wider than a stall, so that a row has no gaps on the outside of a bend.
   const paving = stalls.map((stall) => at(stall, rectangle({ width: 15, height: 26 })));
-  const markings = stalls.map((stall) => through([step(stall, 6, -11), step(stall, 6, 11)]));
+  const markings = stalls
+    .filter((stall) => stalls.some((next) => distance(next, step(stall, STALL.width, 0)) < 5))
+    .map((stall) => through([step(stall, 6, -11), step(stall, 6, 11)]));
   const taken = stalls.filter(() => random() < SHARE_OF_STALLS_TAKEN);
   return [
     line(walks.map(through).join(''), scheme.walk, WALK_WIDTH),

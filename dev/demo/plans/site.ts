@@ -1,9 +1,9 @@
 import type { PinLabel } from '@whichdoor/core/api/maps';
 
-import { AMENITIES } from './amenities';
+import { AMENITIES, type AmenityKind } from './amenities';
 import { nearest, trace, type Box, type Pose, type Size } from './geometry';
 import type { Labeling } from './labeling';
-import type { AmenityKind, Layout } from './layouts';
+import type { Layout } from './layouts/layout';
 import { placeStalls } from './roads';
 
 export interface Building extends Box {
@@ -54,7 +54,7 @@ export function laySite(layout: Layout, labeling: Labeling, isMirrored = false):
     roads,
     walks: [...layout.walks.map(placePath), ...buildings.map(walkToRoad)],
     waters: (layout.waters ?? []).map((water) => ({ ...water, course: placePath(water.path) })),
-    stalls: layout.hasDriveways ? [] : placeStalls(roads, buildings),
+    stalls: layout.hasDriveways ? [] : buildings.flatMap((each) => placeStalls(roads, each)),
     buildings,
     amenities,
   };
