@@ -1,5 +1,6 @@
 import type { ServerContext } from '@whichdoor/server/context';
 import { propertyMaps } from '@whichdoor/server/db/schema/properties';
+import { publishMap } from '@whichdoor/server/maps/publish';
 import { eq } from 'drizzle-orm';
 
 import { daysAgo } from './backdate';

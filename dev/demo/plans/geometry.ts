@@ -23,19 +23,22 @@ export const TRACE_STEP = 4;
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
-/** `count` evenly spaced poses, from one end of an SVG path to the other. */
-export function along(path: string, count: number): Pose[] {
+/** `count` evenly spaced points, from one end of an SVG path to the other. */
+export function along(path: string, count: number): Point[] {
   const curve = new svgPathProperties(path);
   const spacing = curve.getTotalLength() / (count - 1);
-  return Array.from({ length: count }, (_, index) => {
-    const { x, y, tangentX, tangentY } = curve.getPropertiesAtLength(index * spacing);
-    return { x, y, angle: Math.atan2(tangentY, tangentX) / RADIANS_PER_DEGREE };
-  });
+  return Array.from({ length: count }, (_, index) => curve.getPointAtLength(index * spacing));
 }
 
+/** Directions come from neighboring points, since the library's tangents point backward on arcs. */
 export function trace(path: string): Pose[] {
   const length = new svgPathProperties(path).getTotalLength();
-  return along(path, Math.round(length / TRACE_STEP) + 1);
+  return along(path, Math.round(length / TRACE_STEP) + 1).map((point, index, points) => {
+    const behind = points[index - 1] ?? point;
+    const ahead = points[index + 1] ?? point;
+    const angle = Math.atan2(ahead.y - behind.y, ahead.x - behind.x) / RADIANS_PER_DEGREE;
+    return { ...point, angle };
+  });
 }
 
 /** Steps ahead and to the right, without turning. */

@@ -1,12 +1,13 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 
-import { openSync, type Font } from 'fontkit';
+import { create, type Font } from 'fontkit';
 
 import { path } from './svg';
 
 function openInter(weight: string): Font {
   const file = `@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`;
-  return openSync(createRequire(import.meta.url).resolve(file)) as Font;
+  return create(readFileSync(createRequire(import.meta.url).resolve(file))) as Font;
 }
 
 const FONTS = { semibold: openInter('600SemiBold'), heavy: openInter('800ExtraBold') };
