@@ -21,3 +21,7 @@ export const PHOTO_MAX_EDGE = 2400;
 export const PHOTO_MAX_BYTES = 3 * 1024 * 1024;
 
 export const MAX_PINS_PER_MAP = 500;
+
+export const FAVORITES_PER_PAGE = 100;
+/** For the lists of uploads and of hidden properties. */
+export const ITEMS_PER_PAGE = 30;

@@ -80,6 +80,15 @@ export const UPLOADS_PER_ADDRESS: RollingLimit = {
   message: MESSAGES.uploadLimit,
 };
 
+/** Keeps one account from using up the day's quota at a store. */
+export const STORE_CHECKS_PER_ADDRESS: RollingLimit = {
+  name: 'store-checks',
+  uses: 20,
+  windowMs: millisecondsInHour,
+  code: 'too_many_requests',
+  message: 'Too many purchase checks. Try again later.',
+};
+
 export const ACTIVATIONS_PER_NETWORK: RollingLimit = {
   name: 'network-activations',
   uses: 20,

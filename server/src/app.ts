@@ -7,13 +7,19 @@ import { refuseSuspended, requirePro, requireSession } from './auth/guards';
 import { signInRoutes } from './auth/routes';
 import type { ServerContext } from './context';
 import { entitlementRoutes } from './entitlements/routes';
+import { favoriteRoutes } from './favorites/routes';
 import { answerWithError, refuseUnknownRoute } from './http/errors';
 import { defaultHeaders } from './http/headers';
 import { limitRequests } from './limits/request-limit';
 import { logRequests } from './logging';
 import { mapImageRoutes } from './maps/image-routes';
+import { correctionRoutes, reviewRoutes } from './moderation/routes';
+import { noteRoutes } from './notes/routes';
 import { propertyRoutes } from './properties/routes';
+import { residentLookupRoutes, residentProfileRoutes } from './residents/routes';
 import { statusRoutes } from './status/routes';
+import { surveyRoutes } from './surveys/routes';
+import { uploadRoutes } from './uploads/routes';
 
 export function createApp(context: ServerContext): Express {
   const app = express();
@@ -23,14 +29,18 @@ export function createApp(context: ServerContext): Express {
   app.use(helmet(), defaultHeaders(context.clock), compression(), express.json({ limit: '256kb' }));
 
   // A route is as guarded as its place in this list.
-  app.use(statusRoutes(context), signInRoutes(context));
+  app.use(statusRoutes(context), signInRoutes(context), residentProfileRoutes(context));
 
   app.use(requireSession(context), limitRequests(context));
-  app.use(accountRoutes(context), entitlementRoutes());
+  app.use(accountRoutes(context), entitlementRoutes(context));
 
   app.use(refuseSuspended(context), requirePro);
   app.use(mapImageRoutes(context));
   app.use(propertyRoutes(context));
+  app.use(residentLookupRoutes(context), surveyRoutes(context));
+  app.use(favoriteRoutes(context), noteRoutes(context));
+  // Review comes first, so that /uploads/pending is not read as an upload's id.
+  app.use(reviewRoutes(context), uploadRoutes(context), correctionRoutes(context));
 
   app.use(refuseUnknownRoute, answerWithError(context));
   return app;

@@ -12,6 +12,8 @@ import { grantPro } from '@whichdoor/server/entitlements/service';
 import { publishMap } from '@whichdoor/server/maps/publish';
 import { openMediaFolder } from '@whichdoor/server/media/media-folder';
 import { addProperties } from '@whichdoor/server/properties/catalogue';
+import { saveResidents } from '@whichdoor/server/residents/service';
+import { submitSurvey } from '@whichdoor/server/surveys/service';
 import { pino } from 'pino';
 import sharp from 'sharp';
 import supertest from 'supertest';
@@ -19,6 +21,7 @@ import supertest from 'supertest';
 import { createTestDatabase, tablesHolding } from './database';
 import { createTestClock } from '../support/clock';
 import { propertyDetails } from '../support/properties';
+import { residentProfile } from '../support/residents';
 
 export function plainJpeg(width = 1200, height = 900) {
   return sharp({ create: { width, height, channels: 3, background: 'tan' } })
@@ -59,7 +62,7 @@ export async function startTestServer({ options, ...overrides } = {}) {
   await once(listener, 'listening');
   const url = `http://127.0.0.1:${listener.address().port}`;
 
-  return {
+  const server = {
     url,
     databaseUrl: database.url,
     app,
@@ -90,6 +93,13 @@ export async function startTestServer({ options, ...overrides } = {}) {
       return publishMap(context, { propertyId, pins, image: image ?? (await plainJpeg()) });
     },
 
+    /** A survey by a driver of its own. */
+    async addSurvey(propertyId, { answers = [3, 3, 3, 3, 3, 3], featuresSeen } = {}) {
+      await submitSurvey(context, await server.addUser(), { propertyId, answers, featuresSeen });
+    },
+
+    addResident: (profile) => saveResidents(db, [residentProfile(profile)]),
+
     async stop() {
       listener.closeAllConnections();
       listener.close();
@@ -98,4 +108,5 @@ export async function startTestServer({ options, ...overrides } = {}) {
       await rm(context.media.root, { recursive: true, force: true });
     },
   };
+  return server;
 }

@@ -26,6 +26,11 @@ export const pinsInputSchema = z.object({
 export const MAP_SIZES = ['thumb', 'preview', 'full'] as const;
 export type MapSize = (typeof MAP_SIZES)[number];
 
+export function mapUrls(mapId: string): Record<MapSize, string> {
+  const url = (size: MapSize): string => `/maps/${mapId}/${size}.webp`;
+  return { thumb: url('thumb'), preview: url('preview'), full: url('full') };
+}
+
 /** All that is needed to draw a map. */
 export const mapImageSchema = z.object({
   id: idSchema,

@@ -11,6 +11,8 @@ export const noteTextSchema = freeText('A note', NOTE_MAX_CHARACTERS).regex(
 export const noteInputSchema = z.object({ text: noteTextSchema, updatedAt: timeSchema });
 export type NoteInput = z.infer<typeof noteInputSchema>;
 
+export const noteDeletionSchema = z.object({ updatedAt: timeSchema.optional() });
+
 export const noteSchema = z.object({
   id: idSchema,
   propertyId: idSchema,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { featureListSchema } from '../features';
+import type { User } from './auth';
 import { idSchema, latitudeSchema, longitudeSchema, requiredText, timeSchema } from './fields';
 import { mapImageSchema, propertyMapSchema } from './maps';
 
@@ -49,3 +50,7 @@ export const propertySchema = propertySummarySchema.extend({
   nextSurveyAt: timeSchema.nullable(),
 });
 export type Property = z.infer<typeof propertySchema>;
+
+export function isVisibleTo(viewer: User, { status }: Pick<Property, 'status'>): boolean {
+  return status === 'active' || viewer.role === 'moderator';
+}

@@ -15,7 +15,7 @@ const REFUSALS = {
   unknownResident: ['not_found', MESSAGES.residentNotFound],
   idTaken: ['conflict', 'That id is already in use.'],
   alreadyDecided: ['conflict', 'This upload has already been reviewed.'],
-  alreadyListed: ['conflict', 'A property with that name and address is already listed.'],
+  alreadyListed: ['invalid_input', 'That property is already listed. Pick it instead.'],
   favoritesFull: ['conflict', `You can save ${MAX_FAVORITES} properties. Remove one first.`],
   surveyTooSoon: ['survey_limit', `You can rate a property every ${SURVEY_INTERVAL_DAYS} days.`],
   photoNotJpeg: ['invalid_input', 'The photo must be a JPEG.'],

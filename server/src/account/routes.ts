@@ -3,6 +3,7 @@ import { Router } from 'express';
 import { signedInUser } from '../auth/guards';
 import { endSession } from '../auth/sessions';
 import type { ServerContext } from '../context';
+import { deleteAccount } from './deletion';
 
 export function accountRoutes(context: ServerContext): Router {
   const router = Router();
@@ -14,6 +15,11 @@ export function accountRoutes(context: ServerContext): Router {
 
   router.get('/account', (_request, response) => {
     response.json(signedInUser(response));
+  });
+
+  router.delete('/account', async (_request, response) => {
+    await deleteAccount(context, signedInUser(response));
+    response.sendStatus(204);
   });
 
   return router;

@@ -1,7 +1,9 @@
 import { emailSchema, type User } from '@whichdoor/core/api/auth';
 import { ApiError, parseInput } from '@whichdoor/core/api/errors';
+import { resIdSchema } from '@whichdoor/core/api/residents';
 import { phoneSchema } from '@whichdoor/core/phone';
 import type { Command } from 'commander';
+import { z } from 'zod';
 
 import { keyedHash } from '../auth/hashing';
 import { liftSuspension, suspend } from '../auth/suspensions';
@@ -9,6 +11,8 @@ import { findOrCreateUser, findUser, grantModerator, setRole } from '../auth/use
 import type { CatalogueContext } from '../context';
 import type { Database } from '../db/database';
 import { grantPro, revokePro } from '../entitlements/service';
+import { listLatestDecisions } from '../moderation/decisions';
+import { listLookups } from '../residents/lookups';
 import { readHashKey } from '../settings';
 
 interface AccountCommand {
@@ -88,6 +92,13 @@ const ACCOUNT_COMMANDS: AccountCommand[] = [
   },
 ];
 
+const countSchema = z.coerce.number('--last takes a whole number above 0.').int().min(1);
+
+function printTable(rows: object[], whenEmpty: string): void {
+  if (rows.length === 0) console.log(whenEmpty);
+  else console.table(rows);
+}
+
 export function addAccountCommands(
   program: Command,
   openContext: () => Promise<CatalogueContext>,
@@ -102,4 +113,24 @@ export function addAccountCommands(
         console.log(await run(await openContext(), authSubject));
       });
   }
+
+  program
+    .command('lookups')
+    .description('show who looked a resident up, and when')
+    .argument('<resid>', "the resident's ID")
+    .action(async (text: string) => {
+      const resId = parseInput(resIdSchema, text);
+      const { db } = await openContext();
+      printTable(await listLookups(db, resId), `Nobody has looked up ${resId}.`);
+    });
+
+  program
+    .command('decisions')
+    .description('show what moderators decided, and whose uploads they were')
+    .option('--last <count>', 'how many to show', '50')
+    .action(async ({ last }: { last: string }) => {
+      const count = parseInput(countSchema, last);
+      const { db } = await openContext();
+      printTable(await listLatestDecisions(db, count), 'No moderator has decided anything yet.');
+    });
 }

@@ -1,9 +1,11 @@
 import type { User } from '@whichdoor/core/api/auth';
+import { ApiError } from '@whichdoor/core/api/errors';
 import { refusal } from '@whichdoor/core/api/refusals';
 import type { Request, RequestHandler, Response } from 'express';
 
 import type { ServerContext } from '../context';
-import { prepareFindCaller, type Caller } from './sessions';
+import { isSameSecret } from './hashing';
+import { findCaller, type Caller } from './sessions';
 import { suspendedRefusal } from './suspensions';
 
 declare module 'express-serve-static-core' {
@@ -12,7 +14,7 @@ declare module 'express-serve-static-core' {
   }
 }
 
-export function bearerToken(request: Request): string | undefined {
+function bearerToken(request: Request): string | undefined {
   return request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
 }
 
@@ -22,10 +24,9 @@ export function signedInUser(response: Response): User {
 }
 
 export function requireSession(context: ServerContext): RequestHandler {
-  const findCaller = prepareFindCaller(context);
   return async (request, response, next) => {
     const token = bearerToken(request);
-    const caller = token ? await findCaller(token) : null;
+    const caller = token ? await findCaller(context, token) : null;
     if (!caller) throw refusal('notSignedIn');
     response.locals.caller = caller;
     next();
@@ -48,3 +49,13 @@ export const requireModerator: RequestHandler = (_request, response, next) => {
   if (signedInUser(response).role !== 'moderator') throw refusal('moderatorsOnly');
   next();
 };
+
+/** With no key set, it lets nobody in. */
+export function requireServiceKey(key: string | undefined): RequestHandler {
+  return (request, _response, next) => {
+    if (!key || !isSameSecret(bearerToken(request) ?? '', key)) {
+      throw new ApiError('not_signed_in', 'This needs the service key.');
+    }
+    next();
+  };
+}

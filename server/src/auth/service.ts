@@ -17,7 +17,7 @@ import { isSuspended, suspendedRefusal } from './suspensions';
 import { findOrCreateUser } from './users';
 import type { Database } from '../db/database';
 import { failAsUnavailable } from '../http/errors';
-import { holdAllowance } from '../limits/rolling-limit';
+import { holdAllowance, spendAllowance } from '../limits/rolling-limit';
 
 /** Who wants to sign in, and from where. */
 interface Applicant {
@@ -43,10 +43,8 @@ export async function requestCode(context: ServerContext, applicant: Applicant):
   const now = context.clock.now();
 
   const code = await context.db.transaction(async (transaction) => {
-    const own = await holdAllowance(transaction, CODES_PER_ADDRESS, hashed.addressHash, now);
-    const shared = await holdAllowance(transaction, CODES_PER_NETWORK, hashed.networkHash, now);
-    await own.spend();
-    await shared.spend();
+    await spendAllowance(transaction, CODES_PER_ADDRESS, hashed.addressHash, now);
+    await spendAllowance(transaction, CODES_PER_NETWORK, hashed.networkHash, now);
     return issueCode(transaction, hashed, now);
   });
   await deliver(code).catch(failAsUnavailable("We couldn't send your code. Try again."));

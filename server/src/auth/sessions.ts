@@ -6,12 +6,13 @@ import type { ServerContext } from '../context';
 import { randomToken, tokenHash } from './hashing';
 import { toUser } from './users';
 import type { Database } from '../db/database';
+import { preparedOnce } from '../db/prepared';
 import { sessions, suspensions, users } from '../db/schema/accounts';
 import { entitlements } from '../db/schema/entitlements';
 import { paidPro } from '../entitlements/pro-policy';
 
 /** A session ends this long after it was last used. */
-export const SESSION_DAYS = 90;
+const SESSION_DAYS = 90;
 
 export interface Caller {
   user: User;
@@ -39,11 +40,8 @@ export async function endSession(db: Database, sessionId: string): Promise<void>
   await db.delete(sessions).where(eq(sessions.tokenHash, sessionId));
 }
 
-type FindCaller = (token: string) => Promise<Caller | null>;
-
-/** Runs before every request, so it is one prepared read, and a write at most once a day. */
-export function prepareFindCaller({ db, clock, proPolicy = paidPro }: ServerContext): FindCaller {
-  const selectSession = db
+const sessionQuery = preparedOnce((db) =>
+  db
     .select({
       user: users,
       expiresAt: sessions.expiresAt,
@@ -55,17 +53,21 @@ export function prepareFindCaller({ db, clock, proPolicy = paidPro }: ServerCont
     .leftJoin(entitlements, eq(entitlements.userId, users.id))
     .leftJoin(suspensions, eq(suspensions.userId, users.id))
     .where(eq(sessions.tokenHash, sql.placeholder('sessionId')))
-    .prepare('find_caller');
+    .prepare('session'),
+);
 
-  return async (token) => {
-    const now = clock.now();
-    const sessionId = tokenHash(token);
-    const [row] = await selectSession.execute({ sessionId });
-    if (!row || row.expiresAt <= now) return null;
-    if (row.expiresAt < addDays(now, SESSION_DAYS - 1)) await renewSession(db, sessionId, now);
+/** Runs before every request, so it is one prepared read, and a write at most once a day. */
+export async function findCaller(
+  { db, clock, proPolicy = paidPro }: ServerContext,
+  token: string,
+): Promise<Caller | null> {
+  const now = clock.now();
+  const sessionId = tokenHash(token);
+  const [row] = await sessionQuery(db).execute({ sessionId });
+  if (!row || row.expiresAt <= now) return null;
+  if (row.expiresAt < addDays(now, SESSION_DAYS - 1)) await renewSession(db, sessionId, now);
 
-    const user = toUser(row.user);
-    const hasPro = proPolicy.hasPro(user, row.proSource !== null);
-    return { user, sessionId, hasPro, isSuspended: row.suspendedAt !== null };
-  };
+  const user = toUser(row.user);
+  const hasPro = proPolicy.hasPro(user, row.proSource !== null);
+  return { user, sessionId, hasPro, isSuspended: row.suspendedAt !== null };
 }

@@ -1,5 +1,4 @@
 import { userInfo } from 'node:os';
-import { fileURLToPath } from 'node:url';
 
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
@@ -7,23 +6,42 @@ import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
+import { packagePath } from '../package-path';
+import { provideDriverRole } from './driver-role';
+
 /** The pool or a transaction: queries take either. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 export type DatabasePool = NodePgDatabase & { $client: pg.Pool };
 
 export const LOCAL_DATABASE_URL = 'postgres://localhost:5432/whichdoor';
 
-const MIGRATIONS_FOLDER = fileURLToPath(new URL('../../migrations', import.meta.url));
 const CONNECT_TIMEOUT_MS = 5000;
+const NAMING = { casing: 'snake_case' } as const;
 
 // As psql does. The driver looks only at $USER, which containers often leave unset.
 pg.defaults.user ??= userInfo().username;
 
-export function openDatabase(url: string, logger: Logger): DatabasePool {
-  const pool = new pg.Pool({ connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
-  // Unheard, a connection that drops while idle would end the process.
-  pool.on('error', (error) => logger.warn({ reason: error.message }, 'Database connection lost'));
-  return drizzle(pool, { casing: 'snake_case' });
+export function openDatabase(url: string, logger: Logger, config?: pg.PoolConfig): DatabasePool {
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    ...config,
+  });
+  // Unheard, a dropped connection would end the process. The pool repeats what idle ones report.
+  pool.on('connect', (connection) => {
+    connection.on('error', ({ message }) => logger.warn({ message }, 'Database connection lost'));
+  });
+  pool.on('error', () => {});
+
+  const db = drizzle(pool, NAMING);
+  // Drizzle never returns a connection whose BEGIN failed, so outages would drain the pool.
+  db.transaction = async (work, options) => {
+    const connection = await pool.connect();
+    return drizzle(connection, NAMING)
+      .transaction(work, options)
+      .finally(() => connection.release());
+  };
+  return db;
 }
 
 export async function migrateDatabase(db: DatabasePool): Promise<void> {
@@ -31,7 +49,9 @@ export async function migrateDatabase(db: DatabasePool): Promise<void> {
   try {
     // Copies that start together take turns. Closing the connection releases the lock.
     await connection.query("select pg_advisory_lock(hashtext('migrations'))");
-    await migrate(drizzle(connection), { migrationsFolder: MIGRATIONS_FOLDER });
+    const migrator = drizzle(connection);
+    await migrate(migrator, { migrationsFolder: packagePath('migrations') });
+    await provideDriverRole(migrator);
   } finally {
     connection.release(true);
   }

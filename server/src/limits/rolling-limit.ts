@@ -48,3 +48,14 @@ export async function holdAllowance(
     },
   };
 }
+
+/** For uses that count whatever comes of them. */
+export async function spendAllowance(
+  transaction: Database,
+  limit: RollingLimit,
+  holder: string,
+  now: Date,
+): Promise<void> {
+  const allowance = await holdAllowance(transaction, limit, holder, now);
+  await allowance.spend();
+}

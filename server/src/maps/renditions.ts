@@ -2,13 +2,21 @@ import { randomUUID } from 'node:crypto';
 
 import { MAP_SIZES, type MapSize } from '@whichdoor/core/api/maps';
 import { PHOTO_MAX_EDGE } from '@whichdoor/core/limits';
-import sharp, { type OutputInfo } from 'sharp';
+import sharp from 'sharp';
 
-import type { MediaFolder } from '../media/media-folder';
+import type { CatalogueContext } from '../context';
+import { withNewFolder } from '../media/loose-folders';
 
 const LONG_EDGE: Record<MapSize, number> = { thumb: 240, preview: 900, full: PHOTO_MAX_EDGE };
 /** The lowest quality at which the smallest unit numbers stay legible. */
 const WEBP_QUALITY = 75;
+
+interface Rendition {
+  size: MapSize;
+  bytes: Buffer;
+  width: number;
+  height: number;
+}
 
 export interface Renditions {
   id: string;
@@ -21,24 +29,33 @@ export function renditionPath(imagePath: string, size: MapSize): string {
   return `${imagePath}/${size}.webp`;
 }
 
-/** Writes each size of a map: upright, never enlarged, and without metadata. */
-export async function writeRenditions(media: MediaFolder, image: Buffer): Promise<Renditions> {
+/** One size of an image: upright, never enlarged, and without metadata. */
+export async function render(image: Buffer, size: MapSize): Promise<Rendition> {
+  const edge = LONG_EDGE[size];
+  const { data, info } = await sharp(image, { autoOrient: true })
+    .flatten({ background: 'white' })
+    .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
+    .webp({ quality: WEBP_QUALITY })
+    .toBuffer({ resolveWithObject: true });
+  return { size, bytes: data, width: info.width, height: info.height };
+}
+
+/** Writes each size of a map. The files stay only if `record` adds the map. */
+export async function withRenditions<Result>(
+  context: CatalogueContext,
+  image: Buffer,
+  record: (renditions: Renditions) => Promise<Result>,
+): Promise<Result> {
   const id = randomUUID();
   const imagePath = `maps/${id}`;
+  const rendered = await Promise.all(MAP_SIZES.map((size) => render(image, size)));
+  const width = Math.max(...rendered.map((rendition) => rendition.width));
+  const height = Math.max(...rendered.map((rendition) => rendition.height));
 
-  async function write(size: MapSize): Promise<OutputInfo> {
-    const edge = LONG_EDGE[size];
-    const { data, info } = await sharp(image, { autoOrient: true })
-      .flatten({ background: 'white' })
-      .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
-      .webp({ quality: WEBP_QUALITY })
-      .toBuffer({ resolveWithObject: true });
-    await media.write(renditionPath(imagePath, size), data);
-    return info;
-  }
-
-  const written = await Promise.all(MAP_SIZES.map(write));
-  const width = Math.max(...written.map((info) => info.width));
-  const height = Math.max(...written.map((info) => info.height));
-  return { id, imagePath, width, height };
+  return withNewFolder(context, imagePath, async () => {
+    for (const { size, bytes } of rendered) {
+      await context.media.write(renditionPath(imagePath, size), bytes);
+    }
+    return record({ id, imagePath, width, height });
+  });
 }

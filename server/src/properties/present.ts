@@ -1,5 +1,6 @@
 import type { PropertyMap } from '@whichdoor/core/api/maps';
 import type { Property, PropertySummary } from '@whichdoor/core/api/properties';
+import { EMPTY_TALLY, questionAveragesOf, ratingOf, type Tally } from '@whichdoor/core/score';
 
 import type { properties } from '../db/schema/properties';
 import { toMapImage, type MapImageRow } from '../maps/present';
@@ -7,6 +8,7 @@ import { toMapImage, type MapImageRow } from '../maps/present';
 export interface PropertyRow {
   property: typeof properties.$inferSelect;
   currentMap: MapImageRow | null;
+  tally: Tally | null;
 }
 
 export function toSummary(row: PropertyRow): PropertySummary {
@@ -23,9 +25,7 @@ export function toSummary(row: PropertyRow): PropertySummary {
     lng,
     placeId,
     status,
-    features: row.property.moderatorFeatures,
-    score: null,
-    surveyCount: 0,
+    ...ratingOf(row.tally ?? EMPTY_TALLY, row.property.moderatorFeatures),
     createdAt: row.property.createdAt.toISOString(),
     updatedAt: row.property.updatedAt.toISOString(),
     hasMap: currentMap !== null,
@@ -34,12 +34,16 @@ export function toSummary(row: PropertyRow): PropertySummary {
   };
 }
 
-export function toProperty(row: PropertyRow, maps: PropertyMap[]): Property {
+export function toProperty(
+  row: PropertyRow,
+  maps: PropertyMap[],
+  nextSurveyAt: Date | null,
+): Property {
   return {
     ...toSummary(row),
     maps,
     moderatorFeatures: row.property.moderatorFeatures,
-    questionAverages: null,
-    nextSurveyAt: null,
+    questionAverages: questionAveragesOf(row.tally ?? EMPTY_TALLY),
+    nextSurveyAt: nextSurveyAt?.toISOString() ?? null,
   };
 }
