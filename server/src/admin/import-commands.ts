@@ -5,7 +5,9 @@ import { InvalidArgumentError, type Command } from 'commander';
 import type { CatalogueContext } from '../context';
 import { createConsoleReporter, printSummary } from './console-reporter';
 import { importProperties } from '../imports/import-properties';
+import { importResidents } from '../imports/import-residents';
 import { PROPERTY_ROWS } from '../imports/property-rows';
+import { RESIDENT_ROWS } from '../imports/resident-rows';
 import type { ImportJob } from '../imports/run-import';
 import type { Columns } from '../imports/table/header';
 
@@ -64,5 +66,13 @@ export function addImportCommands(
         'Maps refused': counts.mapsRefused,
       };
       printSummary(summary, options.dryRun);
+    });
+
+  addImportCommand(program, 'import-residents', RESIDENT_ROWS.columns)
+    .description('add or replace the profiles that a ResID looks up')
+    .action(async (file: string, options: ImportOptions) => {
+      const { db } = await openContext();
+      const { saved, skipped } = await importResidents(db, toJob(file, options));
+      printSummary({ 'Profiles saved': saved, 'Rows skipped': skipped }, options.dryRun);
     });
 }

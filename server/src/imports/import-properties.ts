@@ -9,7 +9,7 @@ import type { Database } from '../db/database';
 import { properties } from '../db/schema/properties';
 import { addProperties } from '../properties/catalogue';
 
-export interface PropertyImportCounts {
+interface PropertyImportCounts {
   added: number;
   known: number;
   skipped: number;
@@ -65,8 +65,8 @@ export async function importProperties(
     }
   }
 
-  const { skipped } = await runImport(job, PROPERTY_ROWS, async (batch) => {
+  const rowCount = await runImport(job, PROPERTY_ROWS, async (batch) => {
     await saveMaps(batch, await saveProperties(batch));
   });
-  return { ...counts, skipped };
+  return { ...counts, skipped: rowCount - counts.added - counts.known };
 }

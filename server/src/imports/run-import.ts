@@ -38,12 +38,12 @@ export interface RowFormat<Field extends string, Item> {
 
 const BATCH_SIZE = 1000;
 
-/** Hands a file's valid rows to `save` in batches, reports the others, and counts those. */
+/** Hands a file's valid rows to `save` in batches, reports the others, and counts them all. */
 export async function runImport<Field extends string, Item>(
   job: ImportJob,
   format: RowFormat<Field, Item>,
   save: (batch: Entry<Item>[]) => Promise<void>,
-): Promise<{ valid: number; skipped: number }> {
+): Promise<number> {
   const { header, rows } = await openTable(job.file, format.columns, job);
   job.reporter.foundHeader(header);
   const lineOfKey = new Map<string, number>();
@@ -58,14 +58,14 @@ export async function runImport<Field extends string, Item>(
   }
 
   let batch: Entry<Item>[] = [];
-  let skipped = 0;
+  let rowCount = 0;
   for await (const row of rows) {
+    rowCount += 1;
     job.reporter.reached(row.lines.first);
     try {
       batch.push(toEntry(row));
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
-      skipped += 1;
       job.reporter.skipped(row.lines, error.message);
     }
     if (batch.length === BATCH_SIZE) {
@@ -76,5 +76,5 @@ export async function runImport<Field extends string, Item>(
   if (batch.length > 0) await save(batch);
 
   if (lineOfKey.size === 0) throw new ApiError('invalid_input', 'The file has no row to import.');
-  return { valid: lineOfKey.size, skipped };
+  return rowCount;
 }
