@@ -9,6 +9,8 @@ export interface UnitMention {
   label: string;
   start: number;
   end: number;
+  /** A word such as "Apt" announces it, or a "#". */
+  isDesignated: boolean;
 }
 
 const UNIT_WORDS = 'apartment|apartamento|apto|appt|apt|unit|suite|ste|flat|condo';
@@ -73,7 +75,7 @@ export function findUnitMentions(text: string): UnitMention[] {
       const end = match.index + whole.length;
       const isTaken = mentions.some((other) => start < other.end && other.start < end);
       if (isTaken || PHONE_NUMBER.test(label) || notAfter?.test(text.slice(0, start))) continue;
-      mentions.push({ part, label: label.replace(' ', '').toUpperCase(), start, end });
+      mentions.push({ part, label: label.replace(' ', '').toUpperCase(), start, end, isDesignated: !lead });
     }
   }
   return mentions;

@@ -1,45 +1,81 @@
 import type { PropertyChanges, PropertyDetails } from '@whichdoor/core/api/properties';
-import { eq } from 'drizzle-orm';
+import { keyOf, toWords, type Word } from '@whichdoor/core/search/words';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/database';
+import { takeTurn } from '../db/locks';
 import { properties } from '../db/schema/properties';
+import { searchEntries, searchWords } from '../db/schema/search';
+import { addToIndex, removeFromIndex } from '../search/indexing';
 
 export interface AddedProperty {
   id: string;
   importKey: string;
 }
 
+function normalize(text: string, ignored: Word['role']): string {
+  const words = toWords(text).filter((word) => word.role !== ignored);
+  return words.map((word) => word.text).join(' ') || text.toLowerCase();
+}
+
+/** The same for every way of writing one name, street and ZIP. */
 export function importKeyOf({ name, street, postalCode }: PropertyDetails): string {
-  return [name, street, postalCode].join('|').toLowerCase();
+  return [normalize(name, 'filler'), normalize(street, 'unit'), keyOf(toWords(postalCode))].join('|');
+}
+
+/** Writers take turns, since two that add the same keys or words could deadlock. */
+async function writeCatalogue<Result>(
+  db: Database,
+  write: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction(async (transaction) => {
+    await takeTurn(transaction, 'catalogue');
+    return write(transaction);
+  });
 }
 
 /** Adds those whose import key is new, and says which they were. */
 export async function addProperties(
-  transaction: Database,
+  db: Database,
   batch: PropertyDetails[],
   now: Date,
 ): Promise<AddedProperty[]> {
+  if (batch.length === 0) return [];
   const rows = batch.map((details) => ({
     ...details,
     importKey: importKeyOf(details),
     createdAt: now,
     updatedAt: now,
   }));
-  return transaction
-    .insert(properties)
-    .values(rows)
-    .onConflictDoNothing({ target: properties.importKey })
-    .returning({ id: properties.id, importKey: properties.importKey });
+  return writeCatalogue(db, async (transaction) => {
+    const added = await transaction
+      .insert(properties)
+      .values(rows)
+      .onConflictDoNothing({ target: properties.importKey })
+      .returning();
+    await addToIndex(transaction, added.filter(({ status }) => status === 'active'));
+    return added.map(({ id, importKey }) => ({ id, importKey }));
+  });
 }
 
 export async function changeProperty(
-  transaction: Database,
+  db: Database,
   id: string,
   { features, ...changes }: PropertyChanges,
   now: Date,
 ): Promise<void> {
-  await transaction
-    .update(properties)
-    .set({ ...changes, moderatorFeatures: features, updatedAt: now })
-    .where(eq(properties.id, id));
+  await writeCatalogue(db, async (transaction) => {
+    const changed = await transaction
+      .update(properties)
+      .set({ ...changes, moderatorFeatures: features, updatedAt: now })
+      .where(eq(properties.id, id))
+      .returning();
+    await removeFromIndex(transaction, id);
+    await addToIndex(transaction, changed.filter(({ status }) => status === 'active'));
+  });
+}
+
+/** After a large import the planner would go on planning for small tables, until autovacuum. */
+export async function refreshSearchStatistics(db: Database): Promise<void> {
+  await db.execute(sql`analyze ${properties}, ${searchEntries}, ${searchWords}`);
 }
