@@ -7,7 +7,8 @@ const SMALL_CARDINALS = `zero one two three four five six seven eight nine ten e
   thirteen fourteen fifteen sixteen seventeen eighteen nineteen`;
 const SMALL_ORDINALS = `first second third fourth fifth sixth seventh eighth ninth tenth eleventh
   twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth`;
-const ORDINAL_TENS = 'twentieth thirtieth fortieth fiftieth sixtieth seventieth eightieth ninetieth';
+const ORDINAL_TENS =
+  'twentieth thirtieth fortieth fiftieth sixtieth seventieth eightieth ninetieth';
 
 const CARDINALS = new Map([...valuesOf(SMALL_CARDINALS, 0), ...TENS]);
 const ORDINALS = new Map([...valuesOf(SMALL_ORDINALS, 1), ...valuesOf(ORDINAL_TENS, 20, 10)]);

@@ -39,7 +39,9 @@ function givesOtherState(reading: Reading, tail: AskedWord[]): boolean {
     const words = beforeZip.slice(-length);
     const key = keyOf(words, 'written');
     if (!spellingsOfState(key) || own.includes(key)) return false;
-    const isUnused = words.every((word) => word.role === 'filler' || reading.leftovers.includes(word));
+    const isUnused = words.every(
+      (word) => word.role === 'filler' || reading.leftovers.includes(word),
+    );
     return isUnused && !beforeZip.at(-length - 1)?.isChatter;
   });
 }
@@ -55,7 +57,9 @@ function mayGiveOtherTown(reading: Reading, tail: AskedWord[]): boolean {
     return mayBeTown(strayBefore(reading, city)) || mayBeTown(strayAfter(reading, city));
   }
   const cityWord = city && reading.query.words[city.start];
-  const next = tail.find((word) => word === cityWord || (leftovers.includes(word) && mayBeTown(word)));
+  const next = tail.find(
+    (word) => word === cityWord || (leftovers.includes(word) && mayBeTown(word)),
+  );
   return next !== undefined && !next.isChatter;
 }
 

@@ -63,7 +63,8 @@ function findClaims(words: AskedWord[], { name, street, city, regions, zip }: Li
   const regionRuns = regions.flatMap((region) => findRuns(words, region));
   const isHouse = (run: Run): boolean => words[run.start]?.numeral === 'cardinal';
   const isMeant = (run: Run): boolean =>
-    !run.isDoubtful && (run.isWhole || (run.isOpening && run.start > 0 && run.end === words.length));
+    !run.isDoubtful &&
+    (run.isWhole || (run.isOpening && run.start > 0 && run.end === words.length));
   return [
     ...claimsOf('street', findStreetRuns(words, street), words),
     ...claimsOf('name', nameRuns, words),

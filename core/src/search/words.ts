@@ -59,7 +59,10 @@ export function toWords(text: string): Word[] {
   const units = findUnitMentions(folded).filter((unit) => unit.isDesignated);
   let previousEnd = 0;
   return Array.from(folded.matchAll(WORD), ({ 0: token, index }) => {
-    const word = toWord(token, previousEnd === 0 || CLAUSE_BREAK.test(folded.slice(previousEnd, index)));
+    const word = toWord(
+      token,
+      previousEnd === 0 || CLAUSE_BREAK.test(folded.slice(previousEnd, index)),
+    );
     previousEnd = index + token.length;
     const isInUnit = units.some(({ start, end }) => start <= index && index < end);
     return isInUnit ? { ...word, role: 'unit' } : word;

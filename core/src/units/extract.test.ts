@@ -32,6 +32,7 @@ test.each([
   '40 Elm St 78745',
   '40 Elm St, Austin, TX 78745-1234',
   '4312 County Road 46, Leander',
+  '1413 State Highway #50, Leander',
   '40 Elm St Apt 3rd floor',
   "40 Elm St, no dogs, at the building I'm in",
   '40 Elm St, phone # 512-555-0142',

@@ -21,6 +21,11 @@ const NUMBER_SIGN = '(?:#|\\b(?:number|num|no)(?![a-z])\\.?(?=\\s*[a-z]?\\d))';
 const ADDRESS_ENDINGS =
   'street|st|avenue|ave|road|rd|drive|dr|lane|ln|court|ct|circle|cir|place|pl|way|' +
   'boulevard|blvd|parkway|pkwy|terrace|ter|trail|trl|apartments|apts';
+const NUMBERED_ROADS =
+  '(?:county|state|u\\.?s\\.?|farm|ranch|market|township) (?:road|rd|highway|hwy|route)';
+const OTHER_NUMBERED_THINGS =
+  'order|tracking|invoice|ticket|ref|confirmation|delivery|package|stop|store|' +
+  'code|gate|pin|phone|cell|call|box|lockbox|locker';
 
 const NO_ORDINAL = '(?!\\d+(?:st|nd|rd|th)\\b)';
 const CLAUSE_END = '(?= *(?:[,\\r\\n]|$))';
@@ -42,6 +47,10 @@ function designatedBy(words: string): RegExp {
   return new RegExp(`()\\b(?:${words})${GAP}${LABEL}`, 'gi');
 }
 
+function endingIn(words: string): RegExp {
+  return new RegExp(`\\b(?:${words})[\\s.:]*$`, 'i');
+}
+
 /** The surest first. */
 const RULES: Rule[] = [
   { part: 'building', pattern: designatedBy(BUILDING_WORDS) },
@@ -49,10 +58,9 @@ const RULES: Rule[] = [
   {
     part: 'unit',
     pattern: new RegExp(`()${NUMBER_SIGN}\\s*${LABEL}`, 'gi'),
-    notAfter:
-      /\b(order|tracking|invoice|ticket|ref|confirmation|delivery|package|stop|store|code|gate|pin|phone|cell|call|box|lockbox|locker)\W*$/i,
+    notAfter: endingIn(`${OTHER_NUMBERED_THINGS}|${NUMBERED_ROADS}`),
   },
-  { part: 'unit', pattern: designatedBy(LESSER_UNIT_WORDS), notAfter: /\b(parking|mail)\s*$/i },
+  { part: 'unit', pattern: designatedBy(LESSER_UNIT_WORDS), notAfter: endingIn('parking|mail') },
   {
     // A bare number that closes the street line, as in "40 Elm St, 12C, Chicago". Never a ZIP.
     part: 'unit',
@@ -60,7 +68,7 @@ const RULES: Rule[] = [
       `([a-z] (?:${ADDRESS_ENDINGS})\\b[ .,]+)(?=[a-z]?-?\\d{1,4}(?!\\d))${LABEL}${CLAUSE_END}`,
       'gi',
     ),
-    notAfter: /\b(county|co|state|farm|ranch|market|township) (road|rd)\W*$/i,
+    notAfter: endingIn(NUMBERED_ROADS),
   },
 ];
 
@@ -75,7 +83,13 @@ export function findUnitMentions(text: string): UnitMention[] {
       const end = match.index + whole.length;
       const isTaken = mentions.some((other) => start < other.end && other.start < end);
       if (isTaken || PHONE_NUMBER.test(label) || notAfter?.test(text.slice(0, start))) continue;
-      mentions.push({ part, label: label.replace(' ', '').toUpperCase(), start, end, isDesignated: !lead });
+      mentions.push({
+        part,
+        label: label.replace(' ', '').toUpperCase(),
+        start,
+        end,
+        isDesignated: !lead,
+      });
     }
   }
   return mentions;

@@ -20,7 +20,9 @@ function normalize(text: string, ignored: Word['role']): string {
 
 /** The same for every way of writing one name, street and ZIP. */
 export function importKeyOf({ name, street, postalCode }: PropertyDetails): string {
-  return [normalize(name, 'filler'), normalize(street, 'unit'), keyOf(toWords(postalCode))].join('|');
+  return [normalize(name, 'filler'), normalize(street, 'unit'), keyOf(toWords(postalCode))].join(
+    '|',
+  );
 }
 
 /** Writers take turns, since two that add the same keys or words could deadlock. */
@@ -53,7 +55,10 @@ export async function addProperties(
       .values(rows)
       .onConflictDoNothing({ target: properties.importKey })
       .returning();
-    await addToIndex(transaction, added.filter(({ status }) => status === 'active'));
+    await addToIndex(
+      transaction,
+      added.filter(({ status }) => status === 'active'),
+    );
     return added.map(({ id, importKey }) => ({ id, importKey }));
   });
 }
@@ -71,7 +76,10 @@ export async function changeProperty(
       .where(eq(properties.id, id))
       .returning();
     await removeFromIndex(transaction, id);
-    await addToIndex(transaction, changed.filter(({ status }) => status === 'active'));
+    await addToIndex(
+      transaction,
+      changed.filter(({ status }) => status === 'active'),
+    );
   });
 }
 

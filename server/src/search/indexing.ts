@@ -26,7 +26,10 @@ export async function addToIndex(
   );
   // GIN's pending list makes a bulk insert quick, but every search would have to read through it.
   await transaction.execute(sql`select gin_clean_pending_list('search_entries_terms_index')`);
-  await addToVocabulary(transaction, listed.flatMap(({ listing }) => vocabularyOf(listing)));
+  await addToVocabulary(
+    transaction,
+    listed.flatMap(({ listing }) => vocabularyOf(listing)),
+  );
 }
 
 export async function removeFromIndex(transaction: Database, id: string): Promise<void> {
