@@ -8,13 +8,14 @@ import { signInRoutes } from './auth/routes';
 import type { ServerContext } from './context';
 import { entitlementRoutes } from './entitlements/routes';
 import { favoriteRoutes } from './favorites/routes';
-import { answerWithError, refuseUnknownRoute } from './http/errors';
+import { createErrorHandler, refuseUnknownRoute } from './http/errors';
 import { defaultHeaders } from './http/headers';
 import { limitRequests } from './limits/request-limit';
 import { logRequests } from './logging';
 import { mapImageRoutes } from './maps/image-routes';
 import { correctionRoutes, reviewRoutes } from './moderation/routes';
 import { noteRoutes } from './notes/routes';
+import { createPageRouter } from './pages/routes';
 import { propertyRoutes } from './properties/routes';
 import { residentLookupRoutes, residentProfileRoutes } from './residents/routes';
 import { statusRoutes } from './status/routes';
@@ -28,8 +29,9 @@ export function createApp(context: ServerContext): Express {
   app.use(logRequests(context.logger));
   app.use(helmet(), defaultHeaders(context.clock), compression(), express.json({ limit: '256kb' }));
 
-  // A route is as guarded as its place in this list.
-  app.use(statusRoutes(context), signInRoutes(context), residentProfileRoutes(context));
+  // Order matters: each guard applies to every router registered after it.
+  app.use(statusRoutes(context), createPageRouter(context));
+  app.use(signInRoutes(context), residentProfileRoutes(context));
 
   app.use(requireSession(context), limitRequests(context));
   app.use(accountRoutes(context), entitlementRoutes(context));
@@ -42,6 +44,6 @@ export function createApp(context: ServerContext): Express {
   // Review comes first, so that /uploads/pending is not read as an upload's id.
   app.use(reviewRoutes(context), uploadRoutes(context), correctionRoutes(context));
 
-  app.use(refuseUnknownRoute, answerWithError(context));
+  app.use(refuseUnknownRoute, createErrorHandler(context));
   return app;
 }

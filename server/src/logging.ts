@@ -14,22 +14,29 @@ interface LoggedError {
 /** PostgreSQL's class of errors whose messages quote the value at fault. */
 const DATA_EXCEPTION = '22';
 
-function messageWithoutValues(error: Error): string {
+function redactMessage(error: Error): string {
   if (error instanceof DrizzleQueryError) return `Failed query: ${error.query}`;
   const quotesValue = error instanceof pg.DatabaseError && error.code?.startsWith(DATA_EXCEPTION);
   return quotesValue ? 'The database refused a value.' : error.message;
 }
 
-/** An error as it may be logged. Whole, a failed query would bring its parameters along. */
-export function loggable(error: unknown): LoggedError {
+/** Converts `error` to a log field, omitting the parameters of a failed query. */
+export function serializeError(error: unknown): LoggedError {
   if (!(error instanceof Error)) return { type: typeof error, message: 'Not an Error' };
   return {
     type: error.constructor.name,
-    message: messageWithoutValues(error),
+    message: redactMessage(error),
     code: 'code' in error ? error.code : undefined,
     frames: error.stack?.replace(error.message, '').match(/(?<=^ +at ).*/gm) ?? undefined,
-    cause: error.cause === undefined ? undefined : loggable(error.cause),
+    cause: error.cause === undefined ? undefined : serializeError(error.cause),
   };
+}
+
+/** Returns the root cause's message for the terminal, without query parameters. */
+export function getErrorMessage(error: unknown): string {
+  if (error instanceof DrizzleQueryError) return getErrorMessage(error.cause);
+  if (error instanceof AggregateError) return getErrorMessage(error.errors[0]);
+  return error instanceof Error ? redactMessage(error) : String(error);
 }
 
 /** Logs a route's pattern and never its URL, which can hold a ResID, a search or a position. */

@@ -1,4 +1,3 @@
-import { ApiError } from '@whichdoor/core/api/errors';
 import { config } from 'dotenv';
 import { z } from 'zod';
 
@@ -17,6 +16,12 @@ const countryList = z
   .toUpperCase()
   .regex(/^[A-Z]{2}( *, *[A-Z]{2})*$/, 'must be two-letter countries, such as US,CA')
   .transform((list) => list.split(/ *, */));
+
+/** Accepts newlines escaped as \n, as in a service account's JSON key file. */
+const privateKey = z
+  .string()
+  .startsWith('-----BEGIN PRIVATE KEY-----', 'must be a private key in PEM form')
+  .transform((pem) => pem.replaceAll('\\n', '\n'));
 
 const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
@@ -41,7 +46,7 @@ const settingsSchema = z.object({
   APP_STORE_VERIFY_URL: webUrl.default('https://buy.itunes.apple.com/verifyReceipt'),
   PLAY_PACKAGE_NAME: z.string().optional(),
   PLAY_CLIENT_EMAIL: z.string().optional(),
-  PLAY_PRIVATE_KEY: z.string().includes('BEGIN PRIVATE KEY', 'must be a PEM key').optional(),
+  PLAY_PRIVATE_KEY: privateKey.optional(),
   PLAY_TOKEN_URL: webUrl.default('https://oauth2.googleapis.com/token'),
   PLAY_INTEGRITY_URL: webUrl.default('https://playintegrity.googleapis.com'),
 });
@@ -62,16 +67,18 @@ export function loadEnvironmentFile(): void {
 }
 
 function parseSettings<Output>(schema: z.ZodType<Output>, environment: Environment): Output {
-  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const result = schema.safeParse(given);
+  const nonEmptyValues = Object.fromEntries(
+    Object.entries(environment).filter(([, value]) => value),
+  );
+  const result = schema.safeParse(nonEmptyValues);
   if (result.success) return result.data;
 
-  const faults = result.error.issues.map(({ path, message }) => {
+  const errorLines = result.error.issues.map(({ path, message }) => {
     const name = String(path[0]);
-    return `  ${name} ${name in given ? message : 'is not set'}.`;
+    return `  ${name} ${name in nonEmptyValues ? message : 'is not set'}.`;
   });
   const heading = 'Fix these settings, in the environment or in .env (see .env.example):';
-  throw new ApiError('invalid_input', [heading, ...faults].join('\n'));
+  throw new Error([heading, ...errorLines].join('\n'));
 }
 
 /** Throws an error that names each setting that is missing or wrong. */

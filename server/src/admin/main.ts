@@ -1,10 +1,10 @@
 import { Command } from 'commander';
-import { DrizzleQueryError } from 'drizzle-orm';
 import { pino } from 'pino';
 
 import { systemClock, type CatalogueContext } from '../context';
 import { addImportCommands } from './import-commands';
 import { LOCAL_DATABASE_URL, migrateDatabase, openDatabase } from '../db/database';
+import { getErrorMessage } from '../logging';
 import { openMediaFolder } from '../media/media-folder';
 import { loadEnvironmentFile } from '../settings';
 import { addAccountCommands } from './account-commands';
@@ -16,16 +16,11 @@ const db = openDatabase(process.env.DATABASE_URL || LOCAL_DATABASE_URL, pino({ e
 
 async function openContext(): Promise<CatalogueContext> {
   await migrateDatabase(db).catch((error: unknown) => {
-    throw new Error(`The database that DATABASE_URL names can't be used (${reasonOf(error)}).`);
+    throw new Error(
+      `The database that DATABASE_URL names can't be used (${getErrorMessage(error)}).`,
+    );
   });
   return { db, media: openMediaFolder(process.env.MEDIA_DIR || 'media'), clock: systemClock };
-}
-
-function reasonOf(error: unknown): string {
-  // Drizzle's own message lists the statement's values, which may be phones and gate codes.
-  if (error instanceof DrizzleQueryError) return reasonOf(error.cause);
-  if (error instanceof AggregateError) return reasonOf(error.errors[0]);
-  return error instanceof Error ? error.message : String(error);
 }
 
 const program = new Command('npm run admin --')
@@ -43,7 +38,7 @@ addAccountCommands(program, openContext);
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(reasonOf(error));
+  console.error(getErrorMessage(error));
   process.exitCode = 1;
 } finally {
   await db.$client.end();

@@ -12,7 +12,7 @@ import { entitlements } from '../db/schema/entitlements';
 import { paidPro } from '../entitlements/pro-policy';
 
 /** A session ends this long after it was last used. */
-const SESSION_DAYS = 90;
+export const SESSION_DAYS = 90;
 
 export interface Caller {
   user: User;

@@ -8,6 +8,7 @@ import type { Logger } from 'pino';
 
 import { packagePath } from '../package-path';
 import { provideDriverRole } from './driver-role';
+import { isDatabaseOutage } from './outage';
 
 /** The pool or a transaction: queries take either. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
@@ -37,9 +38,15 @@ export function openDatabase(url: string, logger: Logger, config?: pg.PoolConfig
   // Drizzle never returns a connection whose BEGIN failed, so outages would drain the pool.
   db.transaction = async (work, options) => {
     const connection = await pool.connect();
-    return drizzle(connection, NAMING)
-      .transaction(work, options)
-      .finally(() => connection.release());
+    try {
+      const result = await drizzle(connection, NAMING).transaction(work, options);
+      connection.release();
+      return result;
+    } catch (error) {
+      // After an outage the transaction may still be open, so destroy the connection.
+      connection.release(isDatabaseOutage(error));
+      throw error;
+    }
   };
   return db;
 }

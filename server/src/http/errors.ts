@@ -1,9 +1,9 @@
 import { ApiError, type ErrorBody } from '@whichdoor/core/api/errors';
-import type { ErrorRequestHandler, RequestHandler } from 'express';
+import type { ErrorRequestHandler, RequestHandler, Response } from 'express';
 
 import type { ServerContext } from '../context';
 import { isDatabaseOutage } from '../db/outage';
-import { loggable } from '../logging';
+import { serializeError } from '../logging';
 
 export const refuseUnknownRoute: RequestHandler = () => {
   throw new ApiError('not_found', 'There is nothing at this address.');
@@ -17,7 +17,7 @@ export function failAsUnavailable(message: string): (cause: unknown) => never {
 }
 
 /** Express and its body parser mark a bad request with a 4xx `status`. */
-function statusOf(error: unknown): number {
+function getHttpStatus(error: unknown): number {
   return error instanceof Error && 'status' in error ? Number(error.status) : 500;
 }
 
@@ -26,23 +26,34 @@ function toApiError(error: unknown): ApiError {
   if (isDatabaseOutage(error)) {
     return new ApiError('unavailable', 'Whichdoor is unavailable for a moment. Try again.');
   }
-  const status = statusOf(error);
+  const status = getHttpStatus(error);
   if (status === 413) return new ApiError('too_large', 'That request is too large.');
   if (status < 500) return new ApiError('invalid_input', "That request couldn't be read.");
   return new ApiError('internal', 'Something went wrong on our side. Try again.');
 }
 
-export function answerWithError({ clock, logger }: ServerContext): ErrorRequestHandler {
+/** Logs 5xx errors, sets the status and Retry-After, and returns the error to show the client. */
+export function prepareErrorResponse(
+  { clock, logger }: ServerContext,
+  response: Response,
+  error: unknown,
+): ApiError {
+  const apiError = toApiError(error);
+  const { status, retryAt } = apiError;
+  if (status >= 500) logger.error({ error: serializeError(error) }, 'Request failed');
+  if (retryAt) {
+    const seconds = Math.ceil((retryAt.getTime() - clock.now().getTime()) / 1000);
+    response.set('Retry-After', String(Math.max(1, seconds)));
+  }
+  response.status(status);
+  return apiError;
+}
+
+export function createErrorHandler(context: ServerContext): ErrorRequestHandler {
   return (error: unknown, _request, response, next) => {
     if (response.headersSent) return next(error);
-
-    const { status, code, message, retryAt } = toApiError(error);
-    if (status >= 500) logger.error({ error: loggable(error) }, 'Request failed');
-    if (retryAt) {
-      const seconds = Math.ceil((retryAt.getTime() - clock.now().getTime()) / 1000);
-      response.set('Retry-After', String(Math.max(1, seconds)));
-    }
+    const { code, message, retryAt } = prepareErrorResponse(context, response, error);
     const body: ErrorBody = { error: { code, message, retryAt: retryAt?.toISOString() } };
-    response.status(status).json(body);
+    response.json(body);
   };
 }

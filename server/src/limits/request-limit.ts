@@ -10,8 +10,12 @@ import { requestCounts } from '../db/schema/limits';
 
 const IMAGE_PATH = /^\/(maps|uploads)\/[^/]+\/\w+\.(webp|jpg)$/;
 
-/** Caps each user's requests in a minute. Images are free, since one list shows dozens. */
-export function limitRequests({ db, clock, options }: ServerContext): RequestHandler {
+/** Returns a function that counts a request and throws once `clientKey` exceeds the limit. */
+export function createRequestCounter({
+  db,
+  clock,
+  options,
+}: ServerContext): (clientKey: string) => Promise<void> {
   const limiter = new RateLimiterPostgres({
     storeClient: db.$client,
     storeType: 'pool',
@@ -23,15 +27,20 @@ export function limitRequests({ db, clock, options }: ServerContext): RequestHan
     duration: 60,
   });
 
-  return async (request, response, next) => {
-    if (IMAGE_PATH.test(request.path)) return next();
-    try {
-      await limiter.consume(signedInUser(response).id);
-    } catch (outcome) {
-      if (!(outcome instanceof RateLimiterRes)) throw outcome;
-      const retryAt = addMilliseconds(clock.now(), outcome.msBeforeNext);
+  return async (clientKey) => {
+    await limiter.consume(clientKey).catch((rejection: unknown) => {
+      if (!(rejection instanceof RateLimiterRes)) throw rejection;
+      const retryAt = addMilliseconds(clock.now(), rejection.msBeforeNext);
       throw new ApiError('too_many_requests', 'Too many requests. Try again in a minute.', retryAt);
-    }
+    });
+  };
+}
+
+/** Rate-limits requests per user. Images are exempt, because one list loads dozens. */
+export function limitRequests(context: ServerContext): RequestHandler {
+  const countRequest = createRequestCounter(context);
+  return async (request, response, next) => {
+    if (!IMAGE_PATH.test(request.path)) await countRequest(signedInUser(response).id);
     next();
   };
 }
