@@ -1,7 +1,7 @@
 import type { ServerContext } from '@whichdoor/server/context';
 import { subDays } from 'date-fns';
 
-/** The same server with its clock set back, so that demo data has a history. */
-export function daysAgo(context: ServerContext, days: number): ServerContext {
-  return { ...context, clock: { now: () => subDays(context.clock.now(), days) } };
+/** Returns `context` with a clock that runs `ageDays` behind, so that rows get past timestamps. */
+export function backdateContext(context: ServerContext, ageDays: number): ServerContext {
+  return { ...context, clock: { now: () => subDays(context.clock.now(), ageDays) } };
 }

@@ -3,7 +3,10 @@ import type { ServerContext } from '@whichdoor/server/context';
 import { onlyRow } from '@whichdoor/server/db/rows';
 import { properties } from '@whichdoor/server/db/schema/properties';
 import { addProperties, importKeyOf } from '@whichdoor/server/properties/catalogue';
+import { subDays } from 'date-fns';
 import { eq } from 'drizzle-orm';
+
+export const PROPERTY_AGE_DAYS = 720;
 
 type Row = [name: string, street: string, postalCode: string, lat: number, lng: number];
 
@@ -50,20 +53,28 @@ export type PropertyKey = keyof typeof ROWS;
 
 export const PROPERTY_KEYS = Object.keys(ROWS) as PropertyKey[];
 
-export function detailsOf(key: PropertyKey): PropertyDetails {
+export function getPropertyDetails(key: PropertyKey): PropertyDetails {
   const [name, street, postalCode, lat, lng] = ROWS[key];
   return { name, street, city: 'Austin', region: 'TX', postalCode, lat, lng };
 }
 
-export async function idOf({ db }: ServerContext, key: PropertyKey): Promise<string> {
+export async function findProperty(
+  { db }: ServerContext,
+  key: PropertyKey,
+): Promise<{ id: string; createdAt: Date }> {
   const rows = await db
-    .select({ id: properties.id })
+    .select({ id: properties.id, createdAt: properties.createdAt })
     .from(properties)
-    .where(eq(properties.importKey, importKeyOf(detailsOf(key))));
-  return onlyRow(rows).id;
+    .where(eq(properties.importKey, importKeyOf(getPropertyDetails(key))));
+  return onlyRow(rows);
+}
+
+export async function findPropertyId(context: ServerContext, key: PropertyKey): Promise<string> {
+  return (await findProperty(context, key)).id;
 }
 
 export async function seedProperties({ db, clock }: ServerContext): Promise<void> {
-  const batch = PROPERTY_KEYS.map(detailsOf);
-  await db.transaction((transaction) => addProperties(transaction, batch, clock.now()));
+  const batch = PROPERTY_KEYS.map(getPropertyDetails);
+  const createdAt = subDays(clock.now(), PROPERTY_AGE_DAYS);
+  await db.transaction((transaction) => addProperties(transaction, batch, createdAt));
 }

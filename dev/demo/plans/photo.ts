@@ -1,20 +1,16 @@
-import sharp, { type Create } from 'sharp';
+import seedrandom from 'seedrandom';
+import sharp from 'sharp';
 
 import { pixelsFor, type Plan } from './plan';
 import { at, circle, element, group, rectangle, stroke, svgDocument } from './svg';
 
-/** How much of the fence shows around the board. */
-const SURROUND = 90;
+const FENCE_MARGIN = 90;
 const PLANK_WIDTH = 118;
-/** At this quality, the grain makes the file as heavy as a phone's. */
+/** With `NOISE_RANGE`, this quality gives the file size of a phone photo, 2 to 3 MB. */
 const JPEG_QUALITY = 95;
-const GRAIN: Create = {
-  width: 500,
-  height: 500,
-  channels: 3,
-  background: 'gray',
-  noise: { type: 'gaussian', mean: 128, sigma: 9 },
-};
+const NOISE_RANGE = 30;
+/** Prime, so that the noise pattern does not align between pixel rows. */
+const NOISE_PERIOD = 100_003;
 
 function drawFence(width: number, height: number): string[] {
   return Array.from({ length: Math.ceil(width / PLANK_WIDTH) }, (_, index) => {
@@ -37,37 +33,49 @@ function drawBoard({ width, height, drawing }: Plan): string[] {
   ];
 }
 
-/** Sun on the upper left, and shade toward the far corner. */
+/** A gradient from a highlight at the top left to a shadow at the bottom right. */
 function drawLight(width: number, height: number): string[] {
-  const stop = (offset: number, color: string, opacity: number): string =>
+  const createStop = (offset: number, color: string, opacity: number): string =>
     element('stop', { offset, 'stop-color': color, 'stop-opacity': opacity });
   return [
     element(
       'radialGradient',
       { id: 'light', cx: 0.24, cy: 0.16, r: 1.1 },
-      stop(0, '#FFF4D6', 0.34),
-      stop(0.4, '#8A7A5A', 0.16),
-      stop(1, '#0B1020', 0.42),
+      createStop(0, '#FFF4D6', 0.34),
+      createStop(0.4, '#8A7A5A', 0.16),
+      createStop(1, '#0B1020', 0.42),
     ),
     element('rect', { width, height, fill: 'url(#light)' }),
   ];
 }
 
-/** A JPEG like a driver's photo of the plan on a board at the gate: tilted, unevenly lit, grainy. */
-export function photograph(plan: Plan): Promise<Buffer> {
-  const width = plan.width + 2 * SURROUND;
-  const height = plan.height + 2 * SURROUND;
-  const pixels = pixelsFor({ width, height });
+/** Mutates `samples`. Compositing a noise image with sharp is slower. */
+function addSensorNoise(samples: Uint8ClampedArray): void {
+  const random = seedrandom('noise');
+  const noise = new Int8Array(NOISE_PERIOD).map(() => (random() - 0.5) * NOISE_RANGE);
+  for (let index = 0; index < samples.length; index++) {
+    samples[index] = (samples[index] ?? 0) + (noise[index % NOISE_PERIOD] ?? 0);
+  }
+}
+
+/** Renders `plan` as a JPEG photo of a sign: tilted, unevenly lit and with sensor noise. */
+export async function renderPlanPhoto(plan: Plan): Promise<Buffer> {
+  const width = plan.width + 2 * FENCE_MARGIN;
+  const height = plan.height + 2 * FENCE_MARGIN;
   const tilt = `translate(${width / 2} ${height / 2}) rotate(-2) skewX(-1.2)`;
   const scene = svgDocument(
-    pixels,
+    pixelsFor({ width, height }),
     { x: 0, y: 0, width, height },
     ...drawFence(width, height),
     group({ transform: tilt }, ...drawBoard(plan)),
     ...drawLight(width, height),
   );
-  return sharp(scene)
-    .composite([{ input: { create: GRAIN }, tile: true, blend: 'hard-light' }])
-    .jpeg({ quality: JPEG_QUALITY })
-    .toBuffer();
+
+  const { data, info } = await sharp(scene)
+    .removeAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const samples = new Uint8ClampedArray(data);
+  addSensorNoise(samples);
+  return sharp(samples, { raw: info }).jpeg({ quality: JPEG_QUALITY }).toBuffer();
 }
