@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { millisecondsInMinute } from 'date-fns/constants';
@@ -48,8 +48,9 @@ async function runCleanup(context: ServerContext): Promise<void> {
 export async function serveApp(
   context: ServerContext,
   address: { port: number; host?: string },
+  app: RequestListener = createApp(context),
 ): Promise<RunningServer> {
-  const server = createServer(HTTP_TIMEOUTS, createApp(context));
+  const server = createServer(HTTP_TIMEOUTS, app);
   server.setTimeout(SOCKET_IDLE_TIMEOUT_MS);
   await once(server.listen(address), 'listening');
 

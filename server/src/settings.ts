@@ -23,7 +23,7 @@ const privateKey = z
   .startsWith('-----BEGIN PRIVATE KEY-----', 'must be a private key in PEM form')
   .transform((pem) => pem.replaceAll('\\n', '\n'));
 
-const settingsSchema = z.object({
+export const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
   HASH_KEY: secret,
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
@@ -66,7 +66,7 @@ export function loadEnvironmentFile(): void {
   config({ quiet: true });
 }
 
-function parseSettings<Output>(schema: z.ZodType<Output>, environment: Environment): Output {
+export function parseSettings<Output>(schema: z.ZodType<Output>, environment: Environment): Output {
   const nonEmptyValues = Object.fromEntries(
     Object.entries(environment).filter(([, value]) => value),
   );
