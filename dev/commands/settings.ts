@@ -19,6 +19,7 @@ const devSettingsSchema = settingsSchema
   .extend({
     DATABASE_URL: settingsSchema.shape.DATABASE_URL.default(LOCAL_DATABASE_URL),
     SUPPORT_EMAIL: settingsSchema.shape.SUPPORT_EMAIL.default(DEV_SUPPORT_EMAIL),
+    LAN_ADDRESS: z.ipv4('must be an IPv4 address').optional(),
     PREVIEW_PORT: z.coerce
       .number('must be an integer from 1 to 65535')
       .int()

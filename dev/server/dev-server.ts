@@ -32,7 +32,7 @@ export interface DevServerConfig {
   mediaDirectory: string;
   /** Default: a free port. */
   port?: number;
-  /** Default: loopback. */
+  /** An IPv4 address. Default: loopback. */
   host?: string;
   /** Default: every account has Pro. */
   proPolicy?: ProPolicy;
@@ -45,7 +45,7 @@ export interface DevServerConfig {
 }
 
 export interface DevServer extends RunningServer {
-  /** The loopback URL, without a trailing slash. */
+  /** Has no trailing slash. */
   url: string;
   context: ServerContext;
 }
@@ -99,5 +99,5 @@ export async function startDevServer(config: DevServerConfig): Promise<DevServer
     await server.stop();
     throw error;
   }
-  return { ...server, url: `http://${LOOPBACK_HOST}:${server.port}`, context };
+  return { ...server, url: `http://${host}:${server.port}`, context };
 }
