@@ -3,7 +3,7 @@ import type { SurveyInput } from '@whichdoor/core/api/surveys';
 import { surveyCountsUntil } from '@whichdoor/core/survey-windows';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 
-import { recountSurveys } from './tallies';
+import { recountSurveys, updateTally } from './tallies';
 import type { Database } from '../db/database';
 import { surveys } from '../db/schema/surveys';
 
@@ -48,16 +48,18 @@ export async function addSurvey(
   input: SurveyInput,
   now: Date,
 ): Promise<void> {
-  await transaction
+  const [replacedSurvey] = await transaction
     .update(surveys)
     .set({ isLatest: false })
-    .where(latestBy(userId, [input.propertyId]));
-  const { rowCount } = await transaction
+    .where(latestBy(userId, [input.propertyId]))
+    .returning();
+  const [newSurvey] = await transaction
     .insert(surveys)
     .values({ ...input, userId, submittedAt: now, countsUntil: surveyCountsUntil(now) })
-    .onConflictDoNothing({ target: surveys.id });
-  if (rowCount === 0) throw refusal('idTaken');
-  await recountSurveys(transaction, [input.propertyId], now);
+    .onConflictDoNothing({ target: surveys.id })
+    .returning();
+  if (!newSurvey) throw refusal('idTaken');
+  await updateTally(transaction, newSurvey, replacedSurvey);
 }
 
 /** Deletes a user's surveys, and rescores the properties that they rated. */

@@ -1,11 +1,14 @@
 import { QUESTIONS } from '@whichdoor/core/api/surveys';
 import { FEATURES } from '@whichdoor/core/features';
+import { EMPTY_TALLY, type Tally } from '@whichdoor/core/score';
 import { and, count, eq, gt, inArray, min, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/database';
 import { properties } from '../db/schema/properties';
 import { surveys, surveyTallies } from '../db/schema/surveys';
 import { replaceRow } from '../db/upsert';
+
+type Survey = typeof surveys.$inferSelect;
 
 const ANSWER_TOTALS = QUESTIONS.map(
   (_question, index) => sql`coalesce(sum(${surveys.answers}[${index + 1}]), 0)`,
@@ -51,4 +54,44 @@ export async function recountSurveys(
     .insert(surveyTallies)
     .select(tallies)
     .onConflictDoUpdate({ target: surveyTallies.propertyId, set: replaceRow(surveyTallies) });
+}
+
+function applySurvey(tally: Tally, { answers, featuresSeen }: Survey, sign: 1 | -1): Tally {
+  const featureVotes = { ...tally.featureVotes };
+  for (const feature of featuresSeen) featureVotes[feature] = (featureVotes[feature] ?? 0) + sign;
+  return {
+    surveyCount: tally.surveyCount + sign,
+    answerTotals: tally.answerTotals.map((total, index) => total + sign * (answers[index] ?? 0)),
+    featureVotes,
+  };
+}
+
+/**
+ * Adds `newSurvey` to its property's tally and subtracts `replacedSurvey`, without reading the
+ * property's other surveys. The caller must hold the lock from `holdTallies`.
+ */
+export async function updateTally(
+  transaction: Database,
+  newSurvey: Survey,
+  replacedSurvey: Survey | undefined,
+): Promise<void> {
+  const { propertyId, countsUntil } = newSurvey;
+  const [storedTally] = await transaction
+    .select()
+    .from(surveyTallies)
+    .where(eq(surveyTallies.propertyId, propertyId));
+
+  let tally = applySurvey(storedTally ?? EMPTY_TALLY, newSurvey, 1);
+  // A survey that expires before `agesAt` was already left out by the last recount.
+  if (replacedSurvey && storedTally?.agesAt && replacedSurvey.countsUntil >= storedTally.agesAt) {
+    tally = applySurvey(tally, replacedSurvey, -1);
+  }
+  await transaction
+    .insert(surveyTallies)
+    .values({ ...tally, propertyId, agesAt: countsUntil })
+    .onConflictDoUpdate({
+      target: surveyTallies.propertyId,
+      // `agesAt` may now be earlier than the next expiry, which only causes an early recount.
+      set: { ...tally, agesAt: sql`least(${surveyTallies.agesAt}, ${countsUntil})` },
+    });
 }
