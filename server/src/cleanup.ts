@@ -5,7 +5,7 @@ import type { CatalogueContext } from './context';
 import { sessions, signInCodes } from './db/schema/accounts';
 import { entitlementChallenges, purchaseSeats } from './db/schema/entitlements';
 import { limitUses, requestCounts } from './db/schema/limits';
-import { removeFoldersLooseSince } from './media/loose-folders';
+import { deleteOrphansMarkedBefore } from './media/orphaned-directories';
 
 const EXPIRING_TABLES = [signInCodes, sessions, limitUses, entitlementChallenges, purchaseSeats];
 
@@ -20,5 +20,5 @@ export async function deleteExpiredData(context: CatalogueContext): Promise<void
     await db.delete(table).where(lte(table.expiresAt, now));
   }
   await db.delete(requestCounts).where(lte(requestCounts.expire, now.getTime()));
-  await removeFoldersLooseSince(context, subHours(now, ORPHAN_MIN_AGE_HOURS));
+  await deleteOrphansMarkedBefore(context, subHours(now, ORPHAN_MIN_AGE_HOURS));
 }

@@ -1,11 +1,18 @@
+import { createPrivateKey } from 'node:crypto';
+
 import { config } from 'dotenv';
 import { z } from 'zod';
 
 const SECRET_MIN_LENGTH = 32;
 const SECRET_RULE = `must be at least ${SECRET_MIN_LENGTH} characters, with no spaces`;
+const URL_WITH_CREDENTIALS = /^https?:\/\/[^/?#]*@/i;
 
 const secret = z.string().regex(new RegExp(`^\\S{${SECRET_MIN_LENGTH},}$`), SECRET_RULE);
-const webUrl = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
+
+/** `fetch` rejects a URL with credentials, and its error message would put them in the log. */
+const webUrl = z
+  .url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' })
+  .refine((url) => !URL_WITH_CREDENTIALS.test(url), 'must not contain a user name or password');
 
 function wholeNumber(min: number, max: number): z.ZodCoercedNumber {
   return z.coerce.number(`must be a whole number from ${min} to ${max}`).int().min(min).max(max);
@@ -17,11 +24,20 @@ const countryList = z
   .regex(/^[A-Z]{2}( *, *[A-Z]{2})*$/, 'must be two-letter countries, such as US,CA')
   .transform((list) => list.split(/ *, */));
 
+function isPkcs8PrivateKey(pem: string): boolean {
+  try {
+    createPrivateKey(pem);
+    return pem.startsWith('-----BEGIN PRIVATE KEY-----');
+  } catch {
+    return false;
+  }
+}
+
 /** Accepts newlines escaped as \n, as in a service account's JSON key file. */
 const privateKey = z
   .string()
-  .startsWith('-----BEGIN PRIVATE KEY-----', 'must be a private key in PEM form')
-  .transform((pem) => pem.replaceAll('\\n', '\n'));
+  .overwrite((pem) => pem.replaceAll('\\n', '\n'))
+  .refine(isPkcs8PrivateKey, 'must be a PKCS #8 private key in PEM form');
 
 export const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),

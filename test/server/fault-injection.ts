@@ -1,3 +1,4 @@
+import pg from 'pg';
 import { onTestFinished } from 'vitest';
 
 /**
@@ -18,4 +19,14 @@ export async function rejectInserts(server, tableName) {
 export async function rejectQueries(server, tableName) {
   await server.db.execute(`alter table ${tableName} rename to injected_fault`);
   onTestFinished(() => server.db.execute(`alter table injected_fault rename to ${tableName}`));
+}
+
+/** Blocks every write to `tableName` until the returned function is called or the test ends. */
+export async function lockTable(server, tableName) {
+  const client = new pg.Client(server.databaseUrl);
+  await client.connect();
+  await client.query(`begin; lock table ${tableName} in share mode`);
+  const unlockTable = () => client.end();
+  onTestFinished(unlockTable);
+  return unlockTable;
 }

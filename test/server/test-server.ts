@@ -45,7 +45,7 @@ export async function startTestServer({ options, ...overrides } = {}) {
     mailer: sender,
     sms: sender,
     options: {
-      hashKey: 'a key that only the tests use, of full length',
+      hashKey: 'test-hash-key-of-at-least-32-characters',
       supportEmail: 'support@example.com',
       requestsPerMinute: 100_000,
       trustedProxies: 0,

@@ -6,7 +6,7 @@ import type { ServerContext } from '../context';
 import { users } from '../db/schema/accounts';
 import { requestCounts } from '../db/schema/limits';
 import { releaseSeats } from '../entitlements/seats';
-import { removeIfLoose } from '../media/loose-folders';
+import { tryDeleteOrphans } from '../media/orphaned-directories';
 import { deleteSurveysBy } from '../surveys/queries';
 import { deleteUploadsBy } from '../uploads/queries';
 
@@ -14,17 +14,17 @@ import { deleteUploadsBy } from '../uploads/queries';
 export async function deleteAccount(context: ServerContext, user: User): Promise<void> {
   const now = context.clock.now();
 
-  const folders = await context.db.transaction(async (transaction) => {
+  const directories = await context.db.transaction(async (transaction) => {
     // Waits for the user's writes that are under way, and keeps out any more.
     await transaction.select().from(users).where(eq(users.id, user.id)).for('update');
 
-    const uploadFolders = await deleteUploadsBy(transaction, user.id, now);
+    const uploadDirectories = await deleteUploadsBy(transaction, user.id, now);
     await deleteSurveysBy(transaction, user.id, now);
     await releaseSeats(transaction, keyedHash(context.options.hashKey, user.authSubject), now);
     await transaction.delete(requestCounts).where(eq(requestCounts.key, user.id));
     // Notes, favorites, lookup logs, sessions and Pro go with it, by cascade.
     await transaction.delete(users).where(eq(users.id, user.id));
-    return uploadFolders;
+    return uploadDirectories;
   });
-  await removeIfLoose(context, folders);
+  await tryDeleteOrphans(context, directories);
 }

@@ -7,7 +7,7 @@ import type { Database } from '../db/database';
 import { takeTurn } from '../db/locks';
 import { onlyRow } from '../db/rows';
 import { propertyMaps } from '../db/schema/properties';
-import { keepFolder } from '../media/loose-folders';
+import { markReferenced } from '../media/orphaned-directories';
 
 /** For each property: its current map first, then newest to oldest. */
 export async function selectMaps(
@@ -55,7 +55,7 @@ export async function addCurrentMap(
 ): Promise<PropertyMap> {
   await holdMapsOf(transaction, map.propertyId);
   await retireCurrentMap(transaction, map.propertyId);
-  await keepFolder(transaction, map.imagePath);
+  await markReferenced(transaction, map.imagePath);
   const rows = await transaction
     .insert(propertyMaps)
     .values({ ...map, isCurrent: true })

@@ -5,7 +5,7 @@ import { PHOTO_MAX_EDGE } from '@whichdoor/core/limits';
 import sharp from 'sharp';
 
 import type { CatalogueContext } from '../context';
-import { withNewFolder } from '../media/loose-folders';
+import { createTrackedDirectory } from '../media/orphaned-directories';
 
 const LONG_EDGE: Record<MapSize, number> = { thumb: 240, preview: 900, full: PHOTO_MAX_EDGE };
 /** The lowest quality at which the smallest unit numbers stay legible. */
@@ -52,7 +52,7 @@ export async function withRenditions<Result>(
   const width = Math.max(...rendered.map((rendition) => rendition.width));
   const height = Math.max(...rendered.map((rendition) => rendition.height));
 
-  return withNewFolder(context, imagePath, async () => {
+  return createTrackedDirectory(context, imagePath, async () => {
     for (const { size, bytes } of rendered) {
       await context.media.write(renditionPath(imagePath, size), bytes);
     }

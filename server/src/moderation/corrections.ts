@@ -11,7 +11,7 @@ import { pagingBy, type Cursor } from '../db/paging';
 import { properties } from '../db/schema/properties';
 import { toPropertyMap } from '../maps/present';
 import { deleteMap, holdMap, makeCurrent, requireMap, updatePins } from '../maps/queries';
-import { markLoose, removeIfLoose } from '../media/loose-folders';
+import { markOrphaned, tryDeleteOrphans } from '../media/orphaned-directories';
 import { changeProperty } from '../properties/catalogue';
 import { checkProperty, loadSummaries, requireProperty } from '../properties/queries';
 
@@ -68,10 +68,10 @@ export async function takeDownMap(
   const { propertyId, imagePath } = await requireMap(context.db, mapId);
   await decide(context, moderator, async (transaction, now) => {
     await deleteMap(transaction, await holdMap(transaction, mapId));
-    await markLoose(transaction, [imagePath], now);
+    await markOrphaned(transaction, [imagePath], now);
     return { action: 'take_down_map', mapId, propertyId };
   });
-  await removeIfLoose(context, [imagePath]);
+  await tryDeleteOrphans(context, [imagePath]);
 }
 
 export async function setPins(

@@ -7,7 +7,7 @@ import type { Database } from '../db/database';
 import { pagingBy, type Cursor, type Paging } from '../db/paging';
 import { propertyMaps } from '../db/schema/properties';
 import { uploads } from '../db/schema/uploads';
-import { keepFolder, markLoose } from '../media/loose-folders';
+import { markReferenced, markOrphaned } from '../media/orphaned-directories';
 
 export type UploadRow = typeof uploads.$inferSelect & { mapId: string | null };
 type Verdict =
@@ -60,7 +60,7 @@ export async function addUpload(
   upload: typeof uploads.$inferInsert,
 ): Promise<void> {
   await transaction.insert(uploads).values(upload);
-  await keepFolder(transaction, upload.imagePath);
+  await markReferenced(transaction, upload.imagePath);
 }
 
 /** Of two moderators at once, the second waits here for the first, and is then refused. */
@@ -78,7 +78,7 @@ export async function settleUpload(db: Database, id: string, verdict: Verdict): 
   await db.update(uploads).set(verdict).where(eq(uploads.id, id));
 }
 
-/** Deletes a user's uploads, unlinks the maps made from them, and gives the folders left loose. */
+/** Deletes a user's uploads, unlinks the maps made from them, and returns their directories. */
 export async function deleteUploadsBy(
   transaction: Database,
   userId: string,
@@ -86,11 +86,11 @@ export async function deleteUploadsBy(
 ): Promise<string[]> {
   const deleted = await transaction.delete(uploads).where(eq(uploads.userId, userId)).returning();
   const ids = deleted.map((upload) => upload.id);
-  const folders = deleted.map((upload) => upload.imagePath);
+  const directories = deleted.map((upload) => upload.imagePath);
   await transaction
     .update(propertyMaps)
     .set({ sourceUploadId: null })
     .where(inArray(propertyMaps.sourceUploadId, ids));
-  await markLoose(transaction, folders, now);
-  return folders;
+  await markOrphaned(transaction, directories, now);
+  return directories;
 }

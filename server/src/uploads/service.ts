@@ -17,7 +17,7 @@ import { takeTurn } from '../db/locks';
 import type { Cursor } from '../db/paging';
 import { onlyRow } from '../db/rows';
 import { holdAllowance, type Allowance } from '../limits/rolling-limit';
-import { withNewFolder } from '../media/loose-folders';
+import { createTrackedDirectory } from '../media/orphaned-directories';
 import { checkProperty } from '../properties/queries';
 
 type UploadContext = CatalogueContext & { options: Pick<ServerContext['options'], 'hashKey'> };
@@ -74,10 +74,10 @@ async function storeUpload(
   photo: Buffer,
 ): Promise<void> {
   const { files, ...size } = await cleanPhoto(photo);
-  // Not named by the upload's id: a retry racing the first attempt must not share its folder.
+  // Not named after upload.id, because concurrent retries must not share a directory.
   const imagePath = `uploads/${randomUUID()}`;
 
-  await withNewFolder(context, imagePath, async () => {
+  await createTrackedDirectory(context, imagePath, async () => {
     for (const [name, bytes] of Object.entries(files)) {
       await context.media.write(`${imagePath}/${name}`, bytes);
     }

@@ -2,8 +2,8 @@ import { pgTable, text } from 'drizzle-orm/pg-core';
 
 import { instant } from './columns';
 
-/** Folders of media that no row refers to: not yet, or no longer. */
-export const looseFolders = pgTable('loose_folders', {
+/** Media directories whose referencing row is not inserted yet, or was deleted. */
+export const orphanedDirectories = pgTable('orphaned_directories', {
   path: text().primaryKey(),
-  since: instant().notNull(),
+  markedAt: instant().notNull(),
 });
