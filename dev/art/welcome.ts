@@ -15,6 +15,7 @@ const NIGHT: Scheme = {
   walk: '#3A3F48',
   water: '#23597A',
   court: '#2F5B4E',
+  cars: ['#9AA1AC', '#6B7380', '#8A4A44', '#4C6A8F'],
   roofs: ['#3B3733'],
   outline: '#85745E',
   ink: '#F6EBD9',

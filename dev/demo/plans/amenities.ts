@@ -1,15 +1,16 @@
 import { drawRoof } from './buildings';
 import type { Size } from './geometry';
-import { lettering } from './lettering';
 import type { Scheme } from './schemes';
 import { at, circle, line, path, rectangle, stroke } from './svg';
+import { drawText } from './text';
 
 const ORIGIN = { x: 0, y: 0 };
 
-function drawSign(text: string, scheme: Scheme): string {
+function drawSign(text: string, scheme: Scheme, fontSize = 12): string {
+  const size = { width: (1.5 + text.length * 0.75) * fontSize, height: 1.75 * fontSize };
   return [
-    rectangle({ width: 18 + text.length * 9, height: 21 }, { rx: 10.5, fill: scheme.brand }),
-    lettering(text, { size: 12, fill: scheme.onBrand, weight: 'heavy', tracking: 0.06 }),
+    rectangle(size, { rx: size.height / 2, fill: scheme.brand, ...stroke(scheme.onBrand, 1.2) }),
+    drawText(text, { size: fontSize, fill: scheme.onBrand, weight: 'heavy', tracking: 0.06 }),
   ].join('');
 }
 
@@ -18,8 +19,8 @@ function drawOffice(size: Size, scheme: Scheme): string[] {
   return [
     drawRoof({ width: 48, height: size.height }, scheme.brand, scheme.walk),
     drawRoof({ width: size.width, height: size.height - 18 }, scheme.brand, scheme.walk),
-    lettering('OFFICE', { size: 20, y: -9, fill, weight: 'heavy', tracking: 0.04 }),
-    lettering('Leasing center', { size: 12, y: 13, fill }),
+    drawText('OFFICE', { size: 20, y: -9, fill, weight: 'heavy', tracking: 0.04 }),
+    drawText('Leasing center', { size: 12, y: 13, fill }),
   ];
 }
 
@@ -38,7 +39,7 @@ function drawMail(size: Size, scheme: Scheme): string[] {
   return [
     rectangle(size, { rx: 7, fill: scheme.brand, ...stroke(scheme.walk, 3) }),
     line('M-10 -15H10V-1H-10ZL0 -7L10 -15', scheme.onBrand, 1.6),
-    lettering('MAIL', { size: 12, y: 11, fill: scheme.onBrand, weight: 'heavy', tracking: 0.06 }),
+    drawText('MAIL', { size: 12, y: 11, fill: scheme.onBrand, weight: 'heavy', tracking: 0.06 }),
   ];
 }
 
@@ -48,6 +49,7 @@ function drawCourt(size: Size, scheme: Scheme): string[] {
     rectangle(size, { rx: 6, fill: scheme.court, ...stroke(scheme.walk, 4) }),
     line(markings, scheme.paint, 1.2),
     line('M0 -30V30', scheme.paint, 2.4),
+    drawSign('TENNIS', scheme),
   ];
 }
 
@@ -61,12 +63,13 @@ function drawPlayground(size: Size, scheme: Scheme): string[] {
 }
 
 function drawGate(size: Size, scheme: Scheme): string[] {
-  const reach = size.width / 2 - 6;
-  const post = rectangle({ width: 11, height: 11 }, { rx: 2, fill: scheme.brand });
+  const postOffset = size.width / 2 - 6;
+  const postStyle = { rx: 2, fill: scheme.brand, ...stroke(scheme.onBrand, 1.2) };
+  const post = rectangle({ width: 11, height: 11 }, postStyle);
   return [
-    line(`M${-reach} 0H${reach}`, scheme.brand, 3),
-    ...[-reach, reach].map((x) => at({ x, y: 0 }, post)),
-    drawSign('GATE', scheme),
+    line(`M${-postOffset} 0H${postOffset}`, scheme.brand, 3),
+    ...[-postOffset, postOffset].map((x) => at({ x, y: 0 }, post)),
+    drawSign('GATE', scheme, 16),
   ];
 }
 
@@ -74,7 +77,7 @@ function drawCompass(size: Size, scheme: Scheme): string[] {
   return [
     circle(ORIGIN, size.width / 2, { fill: scheme.onBrand, ...stroke(scheme.brand, 2) }),
     path('M0 -7L11 23L0 16L-11 23Z', { fill: scheme.brand }),
-    lettering('N', { size: 16, y: -17, fill: scheme.brand, weight: 'heavy' }),
+    drawText('N', { size: 16, y: -17, fill: scheme.brand, weight: 'heavy' }),
   ];
 }
 
@@ -90,7 +93,7 @@ export const AMENITIES = {
   mail: { size: { width: 52, height: 48 }, draw: drawMail },
   court: { size: { width: 132, height: 72 }, draw: drawCourt },
   playground: { size: { width: 112, height: 72 }, draw: drawPlayground },
-  gate: { size: { width: 88, height: 22 }, draw: drawGate },
+  gate: { size: { width: 106, height: 28 }, draw: drawGate },
   compass: { size: { width: 64, height: 64 }, draw: drawCompass },
 } satisfies Record<string, Amenity>;
 

@@ -1,9 +1,9 @@
 import type { Size } from './geometry';
-import { lettering } from './lettering';
 import { pick } from './random';
 import type { Scheme } from './schemes';
 import type { Building } from './site';
 import { at, group, path, rectangle, stroke } from './svg';
+import { drawText } from './text';
 
 /** Where wings cross the main roof, and how wide they are, as fractions of its length. */
 const WINGS = {
@@ -37,8 +37,8 @@ export function drawRoof({ width, height }: Size, fill: string, outline: string)
 
 function drawLabel({ label, ...box }: Building, fill: string): string {
   const quarterTurns = Math.round(box.angle / 90);
-  const room = quarterTurns % 2 === 0 ? box.width : box.height * MAIN_DEPTH;
-  const style = { fill, maxWidth: room - 12 };
+  const availableWidth = quarterTurns % 2 === 0 ? box.width : box.height * MAIN_DEPTH;
+  const style = { fill, maxWidth: availableWidth - 14 };
 
   const ranges = label.units?.replaceAll('-', '–').split(', ') ?? [];
   const [title = '', ...details] = label.building ? [label.building, ...ranges] : ranges;
@@ -47,12 +47,14 @@ function drawLabel({ label, ...box }: Building, fill: string): string {
   const lineHeight = depth * 0.2;
   const titleY = -details.length * lineHeight * 0.54;
 
+  // A lone number is drawn upright, because a rotated 6 or 9 is ambiguous.
+  const angle = details.length === 0 ? 0 : box.angle - quarterTurns * 90;
   return at(
-    { ...box, angle: box.angle - quarterTurns * 90 },
-    lettering(title, { ...style, size: titleSize, y: titleY, weight: 'heavy' }),
+    { ...box, angle },
+    drawText(title, { ...style, size: titleSize, y: titleY, weight: 'heavy' }),
     ...details.map((text, index) => {
       const y = titleY + titleSize * 0.23 + (index + 1) * lineHeight;
-      return lettering(text, { ...style, size: depth * 0.18, y });
+      return drawText(text, { ...style, size: depth * 0.18, y });
     }),
   );
 }

@@ -16,16 +16,17 @@ const LOBES = 9;
 const SHORE_WIDTH = 14;
 const SHALLOWS_WIDTH = 20;
 
-function hasRoom(site: Site, tree: Tree): boolean {
-  const clears = (course: Point[], width: number): boolean =>
+function hasClearance(site: Site, tree: Tree): boolean {
+  const isClearOf = (course: Point[], width: number): boolean =>
     course.every((point) => distance(point, tree) > tree.radius + width / 2 + 2);
   const boxes = [...site.buildings, ...site.amenities, ...site.stalls];
   return (
+    tree.y > tree.radius &&
     tree.y + tree.radius < site.height - WALK_WIDTH &&
     boxes.every((box) => distanceToBox(tree, box) > tree.radius + 8) &&
-    site.roads.every((road) => clears(road, ROAD_WIDTH + WALK_WIDTH)) &&
-    site.walks.every((walk) => clears(walk, WALK_WIDTH)) &&
-    site.waters.every(({ course, width }) => clears(course, width + SHORE_WIDTH))
+    site.roads.every((road) => isClearOf(road, ROAD_WIDTH + WALK_WIDTH)) &&
+    site.walks.every((walk) => isClearOf(walk, WALK_WIDTH)) &&
+    site.waters.every(({ course, width }) => isClearOf(course, width + SHORE_WIDTH))
   );
 }
 
@@ -40,7 +41,7 @@ function plantTrees(site: Site, random: Random): Tree[] {
       const isCrowded = trees.some(
         (other) => distance(other, tree) < (other.radius + tree.radius) * 0.85,
       );
-      if (!isCrowded && hasRoom(site, tree)) trees.push(tree);
+      if (!isCrowded && hasClearance(site, tree)) trees.push(tree);
     }
   }
   return trees;

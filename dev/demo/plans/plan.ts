@@ -9,11 +9,11 @@ import type { Size } from './geometry';
 import { LABELINGS } from './labeling';
 import { drawTrees, drawWaters } from './landscape';
 import { LAYOUTS } from './layouts';
-import { lettering } from './lettering';
 import { drawRoads } from './roads';
 import { SCHEMES, type Scheme } from './schemes';
 import { laySite, type Site } from './site';
 import { at, element, line, rectangle, svgDocument } from './svg';
+import { drawText } from './text';
 
 export type Design = [
   layout: keyof typeof LAYOUTS,
@@ -36,6 +36,8 @@ export interface Plan extends Size {
 
 const TITLE_HEIGHT = 104;
 const STREET_HEIGHT = 46;
+const FOOTER_HEIGHT = 30;
+const FOOTER_TEXT = 'Office open Mon–Sat, 9 to 6   ·   Speed limit 10 mph   ·   Map not to scale';
 
 /** The same seed gives the same trees and parked cars. */
 export function drawSite(site: Site, scheme: Scheme, shape: Shape, seed: string): string {
@@ -57,8 +59,8 @@ function drawTitleBlock({ name, street }: Title, width: number, scheme: Scheme):
   const style = { fill: scheme.onBrand, maxWidth: width - 120 };
   return [
     rectangle({ width, height: TITLE_HEIGHT }, { fill: scheme.brand }),
-    lettering(name, { ...style, size: 40, y: -13, weight: 'heavy', tracking: -0.01 }),
-    lettering(`SITE MAP  ·  ${street.toUpperCase()}`, {
+    drawText(name, { ...style, size: 40, y: -13, weight: 'heavy', tracking: -0.01 }),
+    drawText(`SITE MAP  ·  ${street.toUpperCase()}`, {
       ...style,
       size: 14,
       y: 28,
@@ -71,8 +73,21 @@ function drawStreet({ street }: Title, width: number, scheme: Scheme): string {
   const streetName = street.replace(/^\d+ /, '').toUpperCase();
   return [
     rectangle({ width, height: STREET_HEIGHT }, { fill: scheme.street }),
-    lettering(streetName, { size: 18, fill: '#FFFFFF', weight: 'heavy', tracking: 0.24 }),
+    drawText(streetName, {
+      size: 18,
+      fill: '#FFFFFF',
+      weight: 'heavy',
+      tracking: 0.24,
+      maxWidth: 330,
+    }),
     line(`M190 0H${width / 2}M-190 0H${-width / 2}`, scheme.paint, 2, '22 18'),
+  ].join('');
+}
+
+function drawFooter(width: number, scheme: Scheme): string {
+  return [
+    rectangle({ width, height: FOOTER_HEIGHT }, { fill: scheme.brand }),
+    drawText(FOOTER_TEXT, { size: 12, fill: scheme.onBrand, tracking: 0.04 }),
   ].join('');
 }
 
@@ -80,12 +95,14 @@ export function drawPlan(title: Title, [layout, schemeName, shape, labeling, sid
   const site = laySite(LAYOUTS[layout], LABELINGS[labeling], side === 'mirrored');
   const scheme = SCHEMES[schemeName];
   const { width } = site;
-  const height = TITLE_HEIGHT + site.height + STREET_HEIGHT;
+  const streetTop = TITLE_HEIGHT + site.height;
+  const height = streetTop + STREET_HEIGHT + FOOTER_HEIGHT;
 
   const drawing = [
     at({ x: 0, y: TITLE_HEIGHT }, drawSite(site, scheme, shape, title.name)),
     at({ x: width / 2, y: TITLE_HEIGHT / 2 }, drawTitleBlock(title, width, scheme)),
-    at({ x: width / 2, y: height - STREET_HEIGHT / 2 }, drawStreet(title, width, scheme)),
+    at({ x: width / 2, y: streetTop + STREET_HEIGHT / 2 }, drawStreet(title, width, scheme)),
+    at({ x: width / 2, y: height - FOOTER_HEIGHT / 2 }, drawFooter(width, scheme)),
   ].join('');
   const pins = site.buildings.map(({ x, y, label }) => ({
     ...label,

@@ -8,23 +8,36 @@ export const ROAD_WIDTH = 34;
 export const WALK_WIDTH = 10;
 
 const STALL = { width: 12, height: 24 };
-const CAR_COLORS = ['#FFFFFF', '#F1F2F4', '#4B5563', '#B5524A', '#5B82B0', '#2F3640'];
-const SHARE_OF_STALLS_TAKEN = 0.3;
+const STALL_OCCUPANCY = 0.3;
+/** The center line stops this far from the center of an intersecting road. */
+const JUNCTION_CLEARANCE = ROAD_WIDTH * 0.7;
 
-/** The row of stalls in front of a building. It follows the road around a bend. */
-export function placeStalls(roads: Pose[][], building: Building): Box[] {
-  const offset = (ROAD_WIDTH + STALL.height) / 2;
-  const stallBeside = (pose: Pose): Box => {
-    const side = Math.sign(seenFrom(pose, building).y);
-    return { ...step(pose, 0, side * offset), ...STALL };
-  };
-  return roads
-    .filter((road) => road.includes(building.frontage))
-    .flat()
-    .filter((_, index) => index % (STALL.width / TRACE_STEP) === 0)
+/** Returns the row of parking stalls centered on `building.frontage`, following the road's curve. */
+export function layOutStalls(roads: Pose[][], building: Building): Box[] {
+  const road = roads.find((poses) => poses.includes(building.frontage)) ?? [];
+  const frontageIndex = road.indexOf(building.frontage);
+  const side = Math.sign(seenFrom(building.frontage, building).y);
+  const lateralOffset = (side * (ROAD_WIDTH + STALL.height)) / 2;
+  return road
+    .filter((_, index) => (index - frontageIndex) % (STALL.width / TRACE_STEP) === 0)
     .filter((pose) => distance(pose, building.frontage) < building.width)
-    .map(stallBeside)
-    .filter((stall) => Math.abs(seenFrom(building, stall).x) < building.width / 2 - 8);
+    .map((pose) => ({ ...step(pose, 0, lateralOffset), ...STALL }))
+    .filter((stall) => Math.abs(seenFrom(building, stall).x) < building.width / 2 - 14);
+}
+
+/** Returns the path data of the center line of `road`, with a gap at each junction. */
+function buildCenterLine(road: Pose[], roads: Pose[][]): string {
+  const otherPoses = roads.filter((other) => other !== road).flat();
+  const segments: Pose[][] = [[]];
+  for (const pose of road) {
+    const isJunction = otherPoses.some((other) => distance(other, pose) < JUNCTION_CLEARANCE);
+    if (isJunction) segments.push([]);
+    else segments.at(-1)?.push(pose);
+  }
+  return segments
+    .filter((segment) => segment.length > 1)
+    .map(through)
+    .join('');
 }
 
 function drawCar(stall: Box, fill: string): string {
@@ -43,15 +56,16 @@ export function drawRoads({ roads, walks, stalls }: Site, scheme: Scheme, random
   const markings = stalls
     .filter((stall) => stalls.some((next) => distance(next, step(stall, STALL.width, 0)) < 5))
     .map((stall) => through([step(stall, 6, -11), step(stall, 6, 11)]));
-  const taken = stalls.filter(() => random() < SHARE_OF_STALLS_TAKEN);
+  const centerLines = roads.map((road) => buildCenterLine(road, roads));
+  const occupiedStalls = stalls.filter(() => random() < STALL_OCCUPANCY);
   return [
     line(walks.map(through).join(''), scheme.walk, WALK_WIDTH),
     line(roadway, scheme.walk, ROAD_WIDTH + WALK_WIDTH),
     group(stroke(scheme.walk, WALK_WIDTH), ...paving),
     group({ fill: scheme.road }, ...paving),
     line(roadway, scheme.road, ROAD_WIDTH),
-    line(roadway, scheme.paint, 1.2, '9 13'),
+    line(centerLines.join(''), scheme.paint, 1.2, '9 13'),
     line(markings.join(''), scheme.paint, 1),
-    ...taken.map((stall) => drawCar(stall, pick(CAR_COLORS, random()))),
+    ...occupiedStalls.map((stall) => drawCar(stall, pick(scheme.cars, random()))),
   ].join('');
 }

@@ -7,6 +7,7 @@ const garden = {
   walk: '#F8F4E8',
   water: '#86CDEA',
   court: '#6FA890',
+  cars: ['#FFFFFF', '#F1F2F4', '#4B5563', '#B5524A', '#5B82B0', '#2F3640'],
   /** Neighbors share a color, and the list is spread over the site. */
   roofs: ['#F8E4C0'],
   outline: '#A57C48',
@@ -75,6 +76,7 @@ export const SCHEMES = {
     walk: '#6C9ACD',
     water: '#58B0E0',
     court: '#2F66A2',
+    cars: ['#BFD8F5', '#8FB4DF'],
     roofs: ['#F2F7FD'],
     outline: '#8FB4DF',
     ink: '#12305A',
@@ -90,6 +92,7 @@ export const SCHEMES = {
     walk: '#E6E4DD',
     water: '#CFD5D8',
     court: '#B3B3AC',
+    cars: ['#FFFFFF', '#8C8B87'],
     roofs: ['#FFFFFF'],
     outline: '#383836',
     ink: '#1E1E1D',

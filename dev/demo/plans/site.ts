@@ -4,7 +4,7 @@ import { AMENITIES, type AmenityKind } from './amenities';
 import { nearest, trace, type Box, type Pose, type Size } from './geometry';
 import type { Labeling } from './labeling';
 import type { Layout } from './layouts/layout';
-import { placeStalls } from './roads';
+import { layOutStalls } from './roads';
 
 export interface Building extends Box {
   label: PinLabel;
@@ -54,7 +54,9 @@ export function laySite(layout: Layout, labeling: Labeling, isMirrored = false):
     roads,
     walks: [...layout.walks.map(placePath), ...buildings.map(walkToRoad)],
     waters: (layout.waters ?? []).map((water) => ({ ...water, course: placePath(water.path) })),
-    stalls: layout.hasDriveways ? [] : buildings.flatMap((each) => placeStalls(roads, each)),
+    stalls: layout.hasDriveways
+      ? []
+      : buildings.flatMap((building) => layOutStalls(roads, building)),
     buildings,
     amenities,
   };

@@ -25,7 +25,7 @@ export const cottages: Layout = {
     ['pool', 464, 640],
     ['mail', 88, 640],
     ['playground', 640, 640],
-    ['gate', 160, 704],
+    ['gate', 160, 714],
     ['compass', 1140, 56],
   ],
 };

@@ -8,7 +8,7 @@ export const lakeside: Layout = {
   height: 870,
   roads: ['M170 60V130A430 430 0 0 0 1030 130V60', 'M600 560V880'],
   walks: ['M600 560V250', 'M570 250H630', 'M130 740Q260 790 420 780H760Q900 780 1040 730'],
-  waters: [{ path: 'M700 -160Q560 0 600 150', width: 380 }],
+  waters: [{ path: 'M680 -220Q600 -40 600 150', width: 380 }],
   buildings: [
     ...around(LAKE, 532, [110, 131, 152, 173]),
     ...around(LAKE, 326, [179, 146, 113, 67, 34, 1]),
