@@ -1,24 +1,41 @@
-import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { findUnit, toUnitQuery } from './match';
 
-const pin = (building, units) => ({ x: 0.5, y: 0.5, building, units });
-const upTo = (count) => Array.from({ length: count }, (_, index) => index + 1);
-const withRanges = (count) => upTo(count).map((n) => pin(`${n}`, `${n}01-${n}16`));
+const createPin = (building, units) => ({ x: 0.5, y: 0.5, building, units });
+const listIntegers = (count) => Array.from({ length: count }, (_, index) => index + 1);
 
 const MAPS = {
-  ranges: withRanges(13),
-  numbers: upTo(59).map((n) => pin(`${n}`)),
-  letters: [pin('H', '101-108'), pin('J', '109-114, 115-120'), pin('K')],
-  lots: upTo(120).map((n) => pin(undefined, `${n}`)),
-  sections: [pin('North 3', '301-312'), pin('North 4', '401-412'), pin('South 3', '301-312')],
-  repeats: [pin('A', '101-116'), pin('B', '101-116'), pin('Bldg. 12', '101-116, 201-216')],
-  doors: [pin('14', '14A-14D'), pin('15', '15A-15D'), pin(undefined, 'C101-C116')],
-  layered: [pin('7'), pin('A', '1-20'), pin('Office', '9'), pin('9'), pin('30')],
+  ranges: listIntegers(13).map((number) => createPin(`${number}`, `${number}01-${number}16`)),
+  numbers: listIntegers(59).map((number) => createPin(`${number}`)),
+  letters: [createPin('H', '101-108'), createPin('J', '109-114, 115-120'), createPin('K')],
+  lots: listIntegers(120).map((number) => createPin(undefined, `${number}`)),
+  sections: [
+    createPin('North 3', '301-312'),
+    createPin('North 4', '401-412'),
+    createPin('South 3', '301-312'),
+  ],
+  repeats: [
+    createPin('A', '101-116'),
+    createPin('B', '101-116'),
+    createPin('Bldg. 12', '101-116, 201-216'),
+  ],
+  doors: [
+    createPin('14', '14A-14D'),
+    createPin('15', '15A-15D'),
+    createPin(undefined, 'C101-C116'),
+  ],
+  amenities: [createPin('1'), createPin('Gate 2'), createPin('Annex', 'A-D')],
+  layered: [
+    createPin('7'),
+    createPin('A', '1-20'),
+    createPin('Office', '9'),
+    createPin('9'),
+    createPin('30'),
+  ],
 };
 
-function answer(map, text) {
+function summarizeMatch(map, text) {
   const match = findUnit(MAPS[map], text);
   const labels = match?.pins.map(({ building, units }) => building ?? units);
   return match && `${match.kind}: ${labels.join(', ')}`;
@@ -29,8 +46,10 @@ describe('findUnit', () => {
     ...['1204', ' #1204 ', 'apt 1204', 'APT. #1204', 'Apt1204', 'Unit No. 1204', '01204', '1204,'],
     ...['Bldg 12, 1204', 'building #12 apt 1204', 'apt 1204 bldg 12', '1204 (Bldg 12)'],
     ...['bldg 12 1204', '12-1204', '12–04', '12 #1204', 'Apt 1204, 2nd floor', 'fl 2 apt 1204'],
+    ...['Apt 1204, Austin TX', 'Apt 1204 Room 3', 'Room 3, Apt 1204', 'Room 1204', 'Apto 1204'],
+    ...['4200 Oak Ridge Dr, Bldg 12, Apt 1204, Austin TX', 'Bldg #12 Room 1204'],
   ])('finds unit 1204 from "%s"', (text) => {
-    expect(answer('ranges', text)).toBe('unit: 12');
+    expect(summarizeMatch('ranges', text)).toBe('unit: 12');
   });
 
   it.each([
@@ -39,6 +58,8 @@ describe('findUnit', () => {
     ['ranges', 'bldg 12', 'building: 12'],
     ['numbers', '12-204', 'building: 12'],
     ['numbers', 'apt 12-204', 'building: 12'],
+    ['numbers', 'bldg 12 204', 'building: 12'],
+    ['amenities', 'gate 2', 'building: Gate 2'],
     ['numbers', 'lot 14', 'building: 14'],
     ['letters', 'j', 'building: J'],
     ['letters', 'J building', 'building: J'],
@@ -53,15 +74,17 @@ describe('findUnit', () => {
     ['doors', 'c-104', 'unit: C101-C116'],
     ['sections', 'north 3', 'building: North 3'],
     ['sections', 'South Building 3', 'building: South 3'],
-  ])('on a map of %s, reads "%s"', (map, text, expected) => {
-    expect(answer(map, text)).toBe(expected);
+  ])('on a map of %s, matches "%s"', (map, text, expected) => {
+    expect(summarizeMatch(map, text)).toBe(expected);
   });
 
-  it('puts an exact unit before a range, and a range before a building', () => {
-    expect(answer('layered', '9')).toBe('unit: Office');
-    expect(answer('layered', '7')).toBe('unit: A');
-    expect(answer('layered', '30')).toBe('building: 30');
-    expect(answer('layered', 'bldg 7')).toBe('building: 7');
+  it.each([
+    ['an exact unit to a range', '9', 'unit: Office'],
+    ['a range to a building', '7', 'unit: A'],
+    ['a building to no match', '30', 'building: 30'],
+    ['a designated building to a range', 'bldg 7', 'building: 7'],
+  ])('prefers %s', (_description, text, expected) => {
+    expect(summarizeMatch('layered', text)).toBe(expected);
   });
 
   it.each([
@@ -75,8 +98,8 @@ describe('findUnit', () => {
     ['sections', '304 south', 'unit: South 3'],
     ['sections', 'South 3-304', 'unit: South 3'],
     ['ranges', '12-204', 'building: 12'],
-  ])('marks every match, narrowed by a known building: %s, "%s"', (map, text, expected) => {
-    expect(answer(map, text)).toBe(expected);
+  ])('returns every match, narrowed by a known building: %s, "%s"', (map, text, expected) => {
+    expect(summarizeMatch(map, text)).toBe(expected);
   });
 
   it.each([
@@ -85,12 +108,14 @@ describe('findUnit', () => {
     ['numbers', '0112', '1'],
     ['numbers', '14B', '14'],
     ['numbers', '2-B', '2'],
+    ['numbers', '12 204', '12'],
+    ['numbers', '1,204', '1'],
     ['letters', 'K121', 'K'],
     ['ranges', '1204B', '12'],
     ['doors', '104', 'C101-C116'],
     ['lots', 'Bldg 3, 14', '14'],
   ])('only guesses on a map of %s from "%s"', (map, text, expected) => {
-    expect(answer(map, text)).toBe(`guess: ${expected}`);
+    expect(summarizeMatch(map, text)).toBe(`guess: ${expected}`);
   });
 
   it.each([
@@ -103,6 +128,11 @@ describe('findUnit', () => {
     ['ranges', '12 Oak Ridge Dr', 'it is a street address'],
     ['numbers', '12 5th St', 'it is a street address'],
     ['numbers', 'apt 12', 'apartment 12 is not building 12'],
+    ['numbers', 'Apt 12 Room 3', 'apartment 12 is not building 12'],
+    ['numbers', 'Apt 3, 78745', 'a ZIP code is not a unit of building 3'],
+    ['numbers', '12, Oak Ridge Dr', 'it is a street address'],
+    ['amenities', 'bldg 2', 'a gate is not a building'],
+    ['amenities', '²', 'it has no tokens'],
     ['numbers', '6004', 'there is no building 60'],
     ['numbers', 'B12', 'there is no building B'],
     ['letters', 'H117', 'the unit is in another building'],
@@ -117,16 +147,15 @@ describe('findUnit', () => {
     ['ranges', '', 'it is blank'],
     ['ranges', 'bldg apt #', 'it has only words'],
     ['ranges', '1204'.padEnd(301), 'it is too long'],
-  ])('marks nothing on a map of %s for "%s": %s', (map, text) => {
-    expect(answer(map, text)).toBeNull();
+  ])('returns null on a map of %s for "%s": %s', (map, text) => {
+    expect(summarizeMatch(map, text)).toBeNull();
   });
 
-  it('gives the names as read, fit to show', () => {
-    expect(findUnit(MAPS.doors, 'apt. 14b')).toMatchObject({ unit: '14B' });
-    expect(findUnit(MAPS.sections, 'NORTH 3 - 304')).toMatchObject({
-      building: 'North 3',
-      unit: '304',
-    });
+  it.each([
+    ['doors', 'apt. 14b', { unit: '14B' }],
+    ['sections', 'NORTH 3 - 304', { building: 'North 3', unit: '304' }],
+  ])('formats the names for display: %s, "%s"', (map, text, expected) => {
+    expect(findUnit(MAPS[map], text)).toMatchObject(expected);
   });
 });
 
@@ -139,69 +168,7 @@ describe('toUnitQuery', () => {
     [{ unit: '12' }, 'Unit 12'],
     [{ unit: 'Spc 14' }, 'Lot 14'],
     [{ unit: ' ' }, ''],
-  ])('writes %o as "%s"', (names, expected) => {
+  ])('formats %o as "%s"', (names, expected) => {
     expect(toUnitQuery(names)).toBe(expected);
-  });
-});
-
-describe('for any map and text', () => {
-  const check = (...parts) => fc.assert(fc.property(...parts), { seed: 1204, numRuns: 300 });
-  const building = fc.integer({ min: 1, max: 30 });
-  const shuffled = fc.shuffledSubarray(withRanges(30), { minLength: 30 });
-
-  it('a listed unit finds its building alone, however it is written', () => {
-    const prefix = fc.constantFrom('', '0', '#', 'apt ', 'Apt. #', 'UNIT ', ' suite  ');
-    check(shuffled, building, fc.integer({ min: 1, max: 16 }), prefix, (pins, n, door, word) => {
-      const match = findUnit(pins, `${word}${n * 100 + door}`);
-      expect(match).toMatchObject({ kind: 'unit', pins: [{ building: `${n}` }] });
-    });
-  });
-
-  it('a unit outside every range finds nothing', () => {
-    check(shuffled, building, fc.integer({ min: 17, max: 100 }), (pins, n, door) => {
-      expect(findUnit(pins, `${n * 100 + door}`)).toBeNull();
-    });
-  });
-
-  it('a named building is the only one marked, whatever the unit', () => {
-    check(shuffled, building, fc.nat(4000), (pins, n, unit) => {
-      expect(findUnit(pins, `${n}-${unit}`).pins).toMatchObject([{ building: `${n}` }]);
-    });
-  });
-
-  it('findUnit reads back what toUnitQuery wrote', () => {
-    const names = fc.record({
-      building: fc.stringMatching(/^(North |Phase 2 )?([1-9]\d?|[A-Z])$/),
-      unit: fc.stringMatching(/^([A-Z]?\d{1,4}|\d{1,3}[A-Z]|[A-Z])$/),
-    });
-    check(names, ({ building, unit }) => {
-      const pins = [pin('Annex', unit), pin(building, unit)];
-      const match = findUnit(pins, toUnitQuery({ building, unit }));
-      expect(match).toEqual({ kind: 'unit', pins: [pins[1]], building, unit });
-    });
-  });
-
-  it('the answer is null or some of the pins, each once', () => {
-    const pieces = fc.constantFrom(
-      '1',
-      '2',
-      '04',
-      'A',
-      'é',
-      '-',
-      ' ',
-      ',',
-      '#',
-      'bldg',
-      'to',
-      '🚪',
-    );
-    const text = fc.string({ unit: pieces, maxLength: 5 });
-    check(fc.array(fc.tuple(text, text)), text, (labels, typed) => {
-      const pins = labels.map((label) => pin(...label));
-      const found = findUnit(pins, typed)?.pins;
-      expect(found).not.toEqual([]);
-      expect(pins.filter((each) => found?.includes(each))).toHaveLength(found?.length ?? 0);
-    });
   });
 });

@@ -1,102 +1,112 @@
-import { advance, lastSteps, nextName } from './counting';
-import { isNumber, isSameLabel, stepsBetween, toLabel, type Label, type Part } from './label';
-import { isSingleUnit, type Span } from './spans';
-import { readUnitList } from './unit-list';
+import {
+  getTokenOffset,
+  isNumber,
+  isSameIdentifier,
+  parseIdentifier,
+  type Identifier,
+  type Token,
+} from './identifier';
+import { isSingleUnit } from './ranges';
+import { applyOffsets, getLastOffsets, predictNextName } from './sequences';
+import { parseUnitList } from './unit-list';
 import type { Pin, PinLabel } from '../api/maps';
 
-/** Units 301 and 3101 carry building 3 in their hundreds and thousands. */
-const BUILDING_PLACE_VALUES = [100, 1000];
+/** Units 301 and 3101 encode building 3 in their hundreds and thousands digit. */
+const BUILDING_MULTIPLIERS = [100, 1000];
 
-function counterOf(building: string | undefined): Part | undefined {
-  return toLabel(building ?? '').at(-1);
+function getLastToken(building: string | undefined): Token | undefined {
+  return parseIdentifier(building ?? '').at(-1);
 }
 
-/** For units that carry their building's name: 3 "301-316", A "A101-A116", 14 "14A-14D". */
-function stepsWithBuilding(last: PinLabel, nextBuilding: string | undefined): number[] | null {
-  const counter = counterOf(last.building);
-  const step = stepsBetween(counter, counterOf(nextBuilding));
-  if (!step) return null;
+/** For units that encode their building: 3 "301-316", A "A101-A116", 14 "14A-14D". */
+function getBuildingOffsets(last: PinLabel, nextBuilding: string | undefined): number[] | null {
+  const buildingToken = getLastToken(last.building);
+  const offset = getTokenOffset(buildingToken, getLastToken(nextBuilding));
+  if (!offset) return null;
 
-  const parts = toLabel(last.units ?? '');
-  const spans = readUnitList(last);
-  const isPrefixed = ([first]: Span): boolean => first?.low === counter && first?.high === counter;
-  if (spans.every(isPrefixed)) {
-    return parts.map((part) => (part === counter ? step : 0));
+  const tokens = parseIdentifier(last.units ?? '');
+  const ranges = parseUnitList(last);
+  if (ranges.every(([first]) => first?.low === buildingToken && first?.high === buildingToken)) {
+    return tokens.map((token) => (token === buildingToken ? offset : 0));
   }
 
-  const numbers = spans.flat().flatMap(({ low, high }) => [low, high].filter(isNumber));
-  const placeValue = BUILDING_PLACE_VALUES.find((value) =>
-    numbers.every((number) => Math.floor(number / value) === counter),
+  const bounds = ranges.flat().flatMap(({ low, high }) => [low, high].filter(isNumber));
+  const multiplier = BUILDING_MULTIPLIERS.find((candidate) =>
+    bounds.every((bound) => Math.floor(bound / candidate) === buildingToken),
   );
-  if (!placeValue) return null;
-  return parts.map((part) => (isNumber(part) && part >= placeValue ? step * placeValue : 0));
+  if (!multiplier) return null;
+  return tokens.map((token) => (isNumber(token) && token >= multiplier ? offset * multiplier : 0));
 }
 
-/** The length of the first unbroken run: 12 for "109-114, 115-120", 4 for "101-104, 201-204". */
-function runLength(label: PinLabel): number {
-  const bounds = readUnitList(label).flatMap((span) => span.filter(({ low }) => isNumber(low)));
+/** Counts from the first unit: 12 for "109-114, 115-120", 4 for "101-104, 201-204". */
+function countConsecutiveUnits(label: PinLabel): number {
+  const bounds = parseUnitList(label).flatMap((range) => range.filter(({ low }) => isNumber(low)));
   const start = bounds[0]?.low;
-  let length = 0;
+  let unitCount = 0;
   for (const { low, high } of bounds) {
-    if (stepsBetween(start, low) === length) length += stepsBetween(low, high) + 1;
+    if (getTokenOffset(start, low) === unitCount) unitCount += getTokenOffset(low, high) + 1;
   }
-  return length;
+  return unitCount;
 }
 
-function stepsRunningOn(last: PinLabel): number[] {
-  return toLabel(last.units ?? '').map((part) => (isNumber(part) ? runLength(last) : 0));
+/** For ranges without a gap between them: "1-8", then "9-16". */
+function getConsecutiveOffsets(last: PinLabel): number[] {
+  const unitCount = countConsecutiveUnits(last);
+  return parseIdentifier(last.units ?? '').map((token) => (isNumber(token) ? unitCount : 0));
 }
 
 /** For ranges with a gap between them: "101-116", then "201-212". */
-function stepsAcrossGap(previous: PinLabel, last: PinLabel): number[] | null {
-  const steps = lastSteps([previous.units ?? '', last.units ?? '']);
-  const stride = steps?.find((step) => step !== 0);
-  if (!steps || !stride || stride === runLength(previous)) return null;
-  // Buildings differ in size, so the start of the range sets the stride for its end too.
-  return steps.map((step) => (step === 0 ? 0 : stride));
+function getStrideOffsets(previous: PinLabel, last: PinLabel): number[] | null {
+  const offsets = getLastOffsets([previous.units ?? '', last.units ?? '']);
+  const stride = offsets?.find((offset) => offset !== 0);
+  if (!offsets || !stride || stride === countConsecutiveUnits(previous)) return null;
+  // Buildings differ in size, so the stride of the lower bound applies to the upper bound too.
+  return offsets.map((offset) => (offset === 0 ? 0 : stride));
 }
 
-function firstUnit(label: PinLabel): Label {
-  const [span = []] = readUnitList(label);
-  return span.map(({ low }) => low);
+function getFirstUnit(label: PinLabel): Identifier {
+  const [range = []] = parseUnitList(label);
+  return range.map(({ low }) => low);
 }
 
-function nextUnits(pins: Pin[], last: Pin, building: string | undefined): string | null {
-  const spans = readUnitList(last);
-  const isLot = building === last.building && spans.length === 1 && spans.every(isSingleUnit);
-  if (isLot) return nextName(pins.map((pin) => pin.units ?? ''));
+function predictNextUnits(pins: Pin[], last: Pin, building: string | undefined): string | null {
+  const ranges = parseUnitList(last);
+  const isLot = building === last.building && ranges.length === 1 && ranges.every(isSingleUnit);
+  if (isLot) return predictNextName(pins.map((pin) => pin.units ?? ''));
 
   const units = last.units ?? '';
   const previous = pins.at(-2) ?? {};
-  const startsOverInEachBuilding = isSameLabel(firstUnit(previous), firstUnit(last));
-  if (startsOverInEachBuilding) return units;
+  const isRepeatedPerBuilding = isSameIdentifier(getFirstUnit(previous), getFirstUnit(last));
+  if (isRepeatedPerBuilding) return units;
 
-  const steps =
-    stepsWithBuilding(last, building) ?? stepsAcrossGap(previous, last) ?? stepsRunningOn(last);
-  return advance(units, steps);
+  const offsets =
+    getBuildingOffsets(last, building) ??
+    getStrideOffsets(previous, last) ??
+    getConsecutiveOffsets(last);
+  return applyOffsets(units, offsets);
 }
 
-function nextBuilding(pins: Pin[], last: Pin): string | undefined {
-  // Two pins in a row with one name are the lots of a section, or the doors of a long building.
+function predictNextBuilding(pins: Pin[], last: Pin): string | undefined {
+  // Consecutive pins with one name are the lots of a section, or the entrances of one building.
   if (last.building === pins.at(-2)?.building) return last.building;
-  return nextName(pins.map((pin) => pin.building ?? '')) ?? undefined;
+  return predictNextName(pins.map((pin) => pin.building ?? '')) ?? undefined;
 }
 
-function isTaken(pins: Pin[], proposal: PinLabel): boolean {
-  const whole = ({ building = '', units = '' }: PinLabel): Label => toLabel(`${building} ${units}`);
-  return pins.some((pin) => isSameLabel(whole(pin), whole(proposal)));
+function parseLabel({ building = '', units = '' }: PinLabel): Identifier {
+  return parseIdentifier(`${building} ${units}`);
 }
 
-/** The label that continues the pins so far, or null where they show no way on. */
+/** Returns the label that continues the sequence of `pins`, or null if there is no unused one. */
 export function proposeNextLabel(pins: Pin[]): PinLabel | null {
   const last = pins.at(-1);
   if (!last) return null;
 
-  const building = nextBuilding(pins, last);
+  const building = predictNextBuilding(pins, last);
   if (last.building && !building) return null;
-  const units = last.units && nextUnits(pins, last, building);
+  const units = last.units && predictNextUnits(pins, last, building);
   if (!building && !units) return null;
 
   const proposal = { ...(building && { building }), ...(units && { units }) };
-  return isTaken(pins, proposal) ? null : proposal;
+  const isDuplicate = pins.some((pin) => isSameIdentifier(parseLabel(pin), parseLabel(proposal)));
+  return isDuplicate ? null : proposal;
 }

@@ -1,35 +1,40 @@
-import type { Label } from './label';
-import { toPlace, type Place } from './places';
-import { firstSharedUnit } from './spans';
+import type { Identifier } from './identifier';
+import { findFirstCommonUnit, type UnitRange } from './ranges';
+import { parseUnitList } from './unit-list';
 import type { Pin } from '../api/maps';
 
 export interface Overlap {
-  /** Indexes into the pins, the lower one first. */
+  /** Indexes into the pins; `first` is less than `second`. */
   first: number;
   second: number;
-  /** One of the units that both claim. */
+  /** One unit that both pins list. */
   unit: string;
 }
 
-function showUnit(unit: Label): string {
-  // Only two numbers in a row need the dash: "12-204", but "14B".
+function formatUnit(unit: Identifier): string {
+  // Only adjacent numbers need a hyphen: "12-204", but "14B".
   return unit.join('-').replace(/(?<!\d)-|-(?!\d)/g, '');
 }
 
-function sharedUnit(one: Place, other: Place): Label | null {
-  const shared = one.spans.flatMap((span) =>
-    other.spans.map((otherSpan) => firstSharedUnit(span, otherSpan)),
-  );
-  return shared.find(Boolean) ?? null;
+function findCommonUnit(leftRanges: UnitRange[], rightRanges: UnitRange[]): Identifier | null {
+  for (const left of leftRanges) {
+    for (const right of rightRanges) {
+      const unit = findFirstCommonUnit(left, right);
+      if (unit) return unit;
+    }
+  }
+  return null;
 }
 
-/** Each pair of pins that claim the same unit. */
+/** Returns each pair of `pins` that list the same unit. */
 export function findOverlaps(pins: Pin[]): Overlap[] {
-  const places = pins.map(toPlace);
-  return places.flatMap((place, second) =>
-    places.slice(0, second).flatMap((earlier, first) => {
-      const unit = sharedUnit(earlier, place);
-      return unit ? [{ first, second, unit: showUnit(unit) }] : [];
-    }),
-  );
+  const rangesByPin = pins.map(parseUnitList);
+  const overlaps: Overlap[] = [];
+  rangesByPin.forEach((secondRanges, second) => {
+    rangesByPin.slice(0, second).forEach((firstRanges, first) => {
+      const unit = findCommonUnit(firstRanges, secondRanges);
+      if (unit) overlaps.push({ first, second, unit: formatUnit(unit) });
+    });
+  });
+  return overlaps;
 }

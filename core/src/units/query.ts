@@ -1,40 +1,65 @@
-import { bareName, BUILDING_WORD, plainText, UNIT_WORD } from './words';
+import {
+  BUILDING_DESIGNATOR,
+  normalizeName,
+  normalizeText,
+  removeFloors,
+  UNIT_DESIGNATOR,
+} from './designators';
 
-/** What the text itself says. A blank field is one that it doesn't give. */
-export interface UnitQuery {
+/** A field is empty when the text does not specify it. */
+interface UnitQuery {
   building: string;
   unit: string;
-  /** A name with no word to say which of the two it is: "12", "J", "12-204". */
-  either: string;
+  /** A name without a designator, which can be a unit or a building: "12", "J", "12-204". */
+  ambiguousName: string;
 }
 
-const NOTHING: UnitQuery = { building: '', unit: '', either: '' };
-const FLOOR = /\b\d+(st|nd|rd|th) (floor|flr|fl)\b|\b(floor|flr|fl)[ .]*\d{1,2}\b/gi;
-const START_OF_UNIT = new RegExp(`,|${UNIT_WORD.source}`, 'iu');
-const SECTION = /^(\p{L}{3,}|(Phase|Section) \w+)$/u;
+const EMPTY_QUERY: UnitQuery = { building: '', unit: '', ambiguousName: '' };
+const UNIT_START_PATTERN = new RegExp(`,|${UNIT_DESIGNATOR.source}`, 'iu');
+const SECTION_PATTERN = /^(\p{L}{3,}|(Phase|Section) \w+)$/u;
+const ROOM_PATTERN = /\b(room|rm)[ .#]+\w+/i;
 
-function cutAt(pattern: RegExp, text: string): [before: string, rest: string] {
+function splitBefore(text: string, pattern: RegExp): [prefix: string, suffix: string] {
   const index = text.search(pattern);
   return index < 0 ? [text, ''] : [text.slice(0, index), text.slice(index)];
 }
 
-/** "Bldg 12, 204", "apt 204 bldg 12", "North building 3", "J building". */
-function readAroundBuildingWord(before: string, rest: string): UnitQuery {
-  const [nameText, after] = cutAt(START_OF_UNIT, rest.replace(BUILDING_WORD, ''));
-  const name = bareName(nameText);
-  const startsBeforeWord = !UNIT_WORD.test(before) && (!name || SECTION.test(bareName(before)));
-  return startsBeforeWord
-    ? { ...NOTHING, building: bareName(`${before} ${name}`), unit: bareName(after) }
-    : { ...NOTHING, building: name, unit: bareName(`${before} ${after}`) };
+/** "Room 3" is a unit, but in "Apt 12 Room 3" it is inside one. */
+function removeNestedRoom(text: string): string {
+  const textWithoutRoom = text.replace(ROOM_PATTERN, '');
+  const hasOtherUnit = UNIT_DESIGNATOR.test(textWithoutRoom.replace(BUILDING_DESIGNATOR, ''));
+  return hasOtherUnit ? textWithoutRoom : text;
 }
 
-export function readQuery(typed: string): UnitQuery {
-  const text = plainText(typed).replace(FLOOR, '');
-  if (BUILDING_WORD.test(text)) return readAroundBuildingWord(...cutAt(BUILDING_WORD, text));
+/** The name starts at the unit designator, if `text` has one, and ends at the next comma. */
+function parseUnitName(text: string): string {
+  const [prefix, designatedText] = splitBefore(text, UNIT_DESIGNATOR);
+  const segments = (designatedText || prefix).split(',');
+  return segments.map(normalizeName).find(Boolean) ?? '';
+}
 
-  const [before, rest] = cutAt(START_OF_UNIT, text);
-  const unit = bareName(rest);
+/** Parses "Bldg 12, 204", "apt 204 bldg 12", "North building 3" and "J building". */
+function parseBuildingQuery(text: string): UnitQuery {
+  const [prefix, designatedText] = splitBefore(text, BUILDING_DESIGNATOR);
+  const remainingText = designatedText.replace(BUILDING_DESIGNATOR, '');
+  const [nameText, suffix] = splitBefore(remainingText, UNIT_START_PATTERN);
+  const name = normalizeName(nameText);
+
+  const isPrefixPartOfName =
+    !UNIT_DESIGNATOR.test(prefix) && (!name || SECTION_PATTERN.test(normalizeName(prefix)));
+  return isPrefixPartOfName
+    ? { ...EMPTY_QUERY, building: normalizeName(`${prefix} ${name}`), unit: parseUnitName(suffix) }
+    : { ...EMPTY_QUERY, building: name, unit: parseUnitName(`${prefix},${suffix}`) };
+}
+
+export function parseQuery(input: string): UnitQuery {
+  const text = removeNestedRoom(removeFloors(normalizeText(input)));
+  if (BUILDING_DESIGNATOR.test(text)) return parseBuildingQuery(text);
+
+  const [prefix, suffix] = splitBefore(text, UNIT_START_PATTERN);
+  const unit = parseUnitName(suffix);
+  // The prefix in "12 #204" is not certain to be a building, so it stays part of the unit name.
   return unit
-    ? { ...NOTHING, building: bareName(before), unit }
-    : { ...NOTHING, either: bareName(before) };
+    ? { ...EMPTY_QUERY, unit: normalizeName(`${prefix} ${unit}`) }
+    : { ...EMPTY_QUERY, ambiguousName: normalizeName(prefix) };
 }

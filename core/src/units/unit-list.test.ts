@@ -1,12 +1,12 @@
 import { expect, it } from 'vitest';
 
-import { toLabel } from './label';
-import { includesUnit } from './spans';
-import { readUnitList } from './unit-list';
+import { parseIdentifier } from './identifier';
+import { includesUnit } from './ranges';
+import { parseUnitList } from './unit-list';
 
-function claimed(label, units) {
-  const spans = readUnitList(label);
-  return units.filter((unit) => spans.some((span) => includesUnit(span, toLabel(unit))));
+function filterListedUnits(label, units) {
+  const ranges = parseUnitList(label);
+  return units.filter((unit) => ranges.some((range) => includesUnit(range, parseIdentifier(unit))));
 }
 
 it.each([
@@ -16,6 +16,14 @@ it.each([
   ['101 to 116 and 201 thru 216', ['104', '204'], ['150']],
   ['0101-0116', ['112', '0112'], ['12']],
   ['1201-16', ['1216'], ['16', '500', '1217']],
+  ['115-8', ['117'], ['110', '119']],
+  ['1211-6', ['1214'], ['1208']],
+  ['198-02', [], ['150']],
+  ['1204-2', ['1204-2'], ['1203']],
+  ['101-1, 101-2', ['101-2'], ['102']],
+  ['101-108, 101', ['104'], ['109']],
+  ['1201 -1216', ['1204'], ['1217']],
+  ['1st floor 101-104, 2nd floor 201-204', ['102', '202'], ['1', '150']],
   ['116-101', ['104'], ['117']],
   ['108-97', ['99', '104'], ['150']],
   ['97-108', ['99', '104'], ['96']],
@@ -34,16 +42,15 @@ it.each([
   ['109-114 115-120', ['110', '120'], ['121']],
   ['101/103; 105 & 107', ['101', '103', '105', '107'], ['102']],
   ['12 1/2', ['12½'], ['12', '1', '2']],
-])('reads "%s"', (units, inside, outside) => {
-  expect(claimed({ units }, [...inside, ...outside])).toEqual(inside);
+])('parses "%s"', (units, included, excluded) => {
+  expect(filterListedUnits({ units }, [...included, ...excluded])).toEqual(included);
 });
 
-it("tells a building's own prefix from the start of a range", () => {
-  expect(claimed({ building: '12', units: '12-204' }, ['50', '12-204'])).toEqual(['12-204']);
-  expect(claimed({ building: '1', units: '1-120' }, ['50', '1-120'])).toEqual(['50']);
-});
-
-it('takes a lot that was typed as a building for a unit too', () => {
-  expect(claimed({ building: 'Lot 14' }, ['14'])).toEqual(['14']);
-  expect(claimed({ building: '14' }, ['14'])).toEqual([]);
+it.each([
+  ['a building prefix as part of one unit', { building: '12', units: '12-204' }, ['12-204']],
+  ['"1-120" in building 1 as a range', { building: '1', units: '1-120' }, ['14', '50']],
+  ['a lot in the building field as a unit', { building: 'Lot 14' }, ['14']],
+  ['a plain building number as no unit', { building: '14' }, []],
+])('parses %s', (_description, label, expected) => {
+  expect(filterListedUnits(label, ['14', '50', '1-120', '12-204'])).toEqual(expected);
 });

@@ -1,66 +1,79 @@
-import { isNumber, isSameLabel, stepsBetweenLabels, toLabel, type Label } from './label';
-import { spanBetween, type Span } from './spans';
-import { bareName, LOT_WORD, plainText } from './words';
+import { LOT_DESIGNATOR, normalizeName, normalizeText, removeFloors } from './designators';
+import {
+  getTokenOffsets,
+  isNumber,
+  isSameIdentifier,
+  parseIdentifier,
+  type Identifier,
+} from './identifier';
+import { createRange, type UnitRange } from './ranges';
 import type { PinLabel } from '../api/maps';
 
-const RANGE_WORD = /\b(?:to|thru|through)\b|\.{2,}|[…~]/gi;
-/** A space parts "101 102" and "14A 14B", but not "A 101". */
-const ITEM_SEPARATOR = /[,;&/+]|\band\b|(?<=\d[a-z]?) (?=[a-z]?-?\d)/i;
+/** One list item, split at its hyphens. */
+type Segments = Identifier[];
 
-function single(unit: Label): Span {
-  return spanBetween(unit, unit);
+const RANGE_SEPARATOR = /\b(?:to|thru|through)\b|\.{2,}|[…~]/gi;
+/** A space separates "101 102" and "14A 14B", but not "A 101" or "101 -116". */
+const ITEM_SEPARATOR = /[,;&/+]|\band\b|(?<=\d[a-z]?) +(?=(?:[a-z]-?)?\d)/i;
+/** Distinguishes the descending range "108-97" from the single unit "1204-2". */
+const MAX_DESCENDING_DISTANCE = 30;
+
+/** Restores the digits that "1201-16" and "115-8" omit. Returns NaN if `end` ends no range. */
+function expandEndNumber(start: number, end: number): number {
+  if (start < 100 || end >= 100 || start - end <= MAX_DESCENDING_DISTANCE) return end;
+  const modulus = end < 10 ? 10 : 100;
+  const expandedEnd = start - (start % modulus) + end;
+  return expandedEnd > start ? expandedEnd : NaN;
 }
 
-/** Fills in what the end of a range leaves out, as in "14A-D", "A101-116" and "1201-16". */
-function completeEnd(first: Label, end: Label): Label {
-  const omitted = first.slice(0, Math.max(first.length - end.length, 0));
-  return [...omitted, ...end].map((part, index) => {
+/** Restores the leading tokens that "14A-D" and "A101-116" omit. */
+function expandRangeEnd(first: Identifier, end: Identifier): Identifier {
+  const omittedTokens = first.slice(0, Math.max(first.length - end.length, 0));
+  return [...omittedTokens, ...end].map((token, index) => {
     const start = first[index];
-    if (!isNumber(part) || !isNumber(start) || start < 100 || part >= 100) return part;
-    const completed = start - (start % 100) + part;
-    // The nearer reading wins, so "108-97" still counts down.
-    return completed - start < start - part ? completed : part;
+    return isNumber(start) && isNumber(token) ? expandEndNumber(start, token) : token;
   });
 }
 
-function readRange(first: Label, end: Label): Span[] | null {
-  const last = completeEnd(first, end);
-  const steps = stepsBetweenLabels(first, last);
-  if (!steps) return null;
-  if (steps.every((step) => step >= 0)) return [spanBetween(first, last)];
-  if (steps.every((step) => step <= 0)) return [spanBetween(last, first)];
-  // "14C-15B" doesn't say where the 14s stop, so only its ends are certain.
-  return [single(first), single(last)];
+/** The middle hyphen separates the bounds, because units can contain hyphens: "A-101 - A-116". */
+function parseItem(segments: Segments): UnitRange[] {
+  const middleIndex = Math.ceil(segments.length / 2);
+  const first = segments.slice(0, middleIndex).flat();
+  const last = expandRangeEnd(first, segments.slice(middleIndex).flat());
+
+  const offsets = getTokenOffsets(first, last);
+  if (!offsets) return [createRange(segments.flat())];
+  if (offsets.every((offset) => offset >= 0)) return [createRange(first, last)];
+  if (offsets.every((offset) => offset <= 0)) return [createRange(last, first)];
+  // "14C-15B" does not specify the last letter of 14, so only its bounds are certain.
+  return [createRange(first), createRange(last)];
 }
 
-/** The middle dash makes the range, since units may have their own: "A-101 - A-116". */
-function readItem(pieces: Label[]): Span[] {
-  const middle = Math.ceil(pieces.length / 2);
-  const range = readRange(pieces.slice(0, middle).flat(), pieces.slice(middle).flat());
-  return range ?? [single(pieces.flat())];
+/** "12-204" is one unit if 12 is the pin's `building`, or is the prefix of several `items`. */
+function isCompoundUnit(segments: Segments, items: Segments[], building: Identifier): boolean {
+  const [prefix, suffix, ...extraTokens] = segments.flat();
+  if (!isNumber(prefix) || !isNumber(suffix) || extraTokens.length > 0) return false;
+
+  const itemsWithPrefix = items.filter(
+    ([first = [], second]) => second && isSameIdentifier(first, [prefix]),
+  );
+  if (itemsWithPrefix.length > 1) return true;
+  // Building 1 with "1-120" and building 9 with "9-16" are ranges.
+  return isSameIdentifier(building, [prefix]) && prefix > 1 && prefix < 100 && suffix >= 100;
 }
 
-/** "12-204" is one unit where 12 is the pin's building, or starts other items too. */
-function isBuildingAndDoor(pieces: Label[], items: Label[][], building: Label): boolean {
-  const [start, door, ...rest] = pieces.flat();
-  if (!isNumber(start) || !isNumber(door) || rest.length > 0) return false;
-  if (start >= 100 || door < 100) return false;
-  const alike = items.filter(([first = []]) => isSameLabel(first, [start]));
-  // Building 1 may well hold units 1 to 120.
-  return alike.length > 1 || (start > 1 && isSameLabel(building, [start]));
-}
-
-/** The units that a pin claims. */
-export function readUnitList({ building = '', units }: PinLabel): Span[] {
-  const printed = units ?? (LOT_WORD.test(building) ? building : '');
-  const items = plainText(printed)
-    .replace(RANGE_WORD, '-')
+export function parseUnitList({ building = '', units }: PinLabel): UnitRange[] {
+  const text = units ?? (LOT_DESIGNATOR.test(building) ? building : '');
+  const items = removeFloors(normalizeText(text))
+    .replace(RANGE_SEPARATOR, '-')
     .split(ITEM_SEPARATOR)
-    .map(bareName)
+    .map(normalizeName)
     .filter(Boolean)
-    .map((item) => item.split(/-+/).map(toLabel));
-  const buildingLabel = toLabel(bareName(building));
-  return items.flatMap((pieces) =>
-    isBuildingAndDoor(pieces, items, buildingLabel) ? [single(pieces.flat())] : readItem(pieces),
+    .map((item) => item.split(/-+/).map(parseIdentifier));
+  const buildingIdentifier = parseIdentifier(normalizeName(building));
+  return items.flatMap((segments) =>
+    isCompoundUnit(segments, items, buildingIdentifier)
+      ? [createRange(segments.flat())]
+      : parseItem(segments),
   );
 }
