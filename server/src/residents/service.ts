@@ -23,7 +23,7 @@ async function assertPropertiesExist(db: Database, profiles: Profile[]): Promise
 }
 
 /** Sets each profile's `propertyId` if exactly one active property has its address. */
-async function linkByAddress(db: Database, profiles: Profile[]): Promise<Profile[]> {
+export async function linkByAddress(db: Database, profiles: Profile[]): Promise<Profile[]> {
   const propertyIds = await findOnlyPropertyAt(db, profiles);
   return profiles.map((profile, index) => ({ ...profile, propertyId: propertyIds[index] }));
 }
