@@ -60,10 +60,10 @@ export function addImportCommands(
       const counts = await importProperties(await openContext(), toJob(file, options));
       const summary = {
         'Properties added': counts.added,
-        'Already in the catalogue': counts.known,
+        'Already in the catalogue': counts.existing,
         'Rows skipped': counts.skipped,
         'Maps published': counts.mapsPublished,
-        'Maps refused': counts.mapsRefused,
+        'Maps rejected': counts.mapsRejected,
       };
       printSummary(summary, options.dryRun);
     });
@@ -72,7 +72,12 @@ export function addImportCommands(
     .description('add or replace the profiles that a ResID looks up')
     .action(async (file: string, options: ImportOptions) => {
       const { db } = await openContext();
-      const { saved, skipped } = await importResidents(db, toJob(file, options));
-      printSummary({ 'Profiles saved': saved, 'Rows skipped': skipped }, options.dryRun);
+      const counts = await importResidents(db, toJob(file, options));
+      const summary = {
+        'Profiles saved': counts.saved,
+        'Of those, not linked to a property': counts.unlinked,
+        'Rows skipped': counts.skipped,
+      };
+      printSummary(summary, options.dryRun);
     });
 }

@@ -36,14 +36,14 @@ ELM COURT,2 Elm St,Austin,TX,78745,,,Acme`,
     stderr: 'Working: at line 2\n',
     stdout: `Columns: name="Estate", street="Address", city="City", region="State", postalCode="ZIP", lat="Lat", lng="Long"
 Not used: "Owner"
-Line 3 skipped. The position is missing.
+Line 3 skipped. The latitude is missing.
 
 Done.
   Properties added: 1
   Already in the catalogue: 0
   Rows skipped: 1
   Maps published: 0
-  Maps refused: 0
+  Maps rejected: 0
 `,
   });
 });

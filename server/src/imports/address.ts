@@ -1,6 +1,6 @@
 import { ApiError } from '@whichdoor/core/api/errors';
 
-import { readableCase } from './readable-case';
+import { toReadableCase } from './readable-case';
 import type { RowValues } from './table/table';
 
 type Address = RowValues<'street' | 'city' | 'region' | 'postalCode'>;
@@ -41,7 +41,7 @@ function tidyRegion(text: string): string {
 
 /** On one line, and cased to be read. */
 export function tidyName(text: string): string {
-  return readableCase(text.replace(/\s+/g, ' '));
+  return toReadableCase(text.replace(/\s+/g, ' '));
 }
 
 export function tidyAddress({ street, city, region, postalCode }: Address): Address {

@@ -40,10 +40,11 @@ async function readImage(tableFile: string, mapPath: string): Promise<Buffer> {
 }
 
 /**
- * Publishes the image if the property never had a map, and says whether it did. Every later map is
- * a moderator's decision. In a dry run, a new property has no id.
+ * Publishes the image at `mapPath` if the property has never had a map, and returns whether it did.
+ * Later maps are a moderator's decision. `propertyId` is undefined for a new property in a dry run,
+ * and for one that a concurrent import inserted.
  */
-export async function giveFirstMap(
+export async function publishFirstMap(
   context: CatalogueContext,
   job: ImportJob,
   propertyId: string | undefined,
@@ -51,6 +52,9 @@ export async function giveFirstMap(
 ): Promise<boolean> {
   if (propertyId && (await hasHadMap(context.db, propertyId))) return false;
   const image = await readImage(job.file, mapPath);
-  if (propertyId && !job.dryRun) await publishMap(context, { propertyId, image });
+  if (job.dryRun) return true;
+  if (!propertyId) return false;
+
+  await publishMap(context, { propertyId, image });
   return true;
 }

@@ -1,64 +1,57 @@
 import { ApiError } from '@whichdoor/core/api/errors';
-import { inArray } from 'drizzle-orm';
 
 import type { CatalogueContext } from '../context';
-import { giveFirstMap } from './first-map';
+import { createPropertyFinder, type PropertyIdsByKey } from './existing-properties';
+import { publishFirstMap } from './first-map';
 import { PROPERTY_ROWS, type PropertyRow } from './property-rows';
 import { runImport, type Entry, type ImportJob } from './run-import';
-import type { Database } from '../db/database';
-import { properties } from '../db/schema/properties';
-import { addProperties } from '../properties/catalogue';
+import { addProperties, refreshSearchStatistics } from '../properties/catalogue';
 
 interface PropertyImportCounts {
   added: number;
-  known: number;
+  existing: number;
   skipped: number;
   mapsPublished: number;
-  mapsRefused: number;
+  mapsRejected: number;
 }
 
 type Batch = Entry<PropertyRow>[];
-type IdsByKey = Map<string, string>;
 
-async function findKnownIds(db: Database, batch: Batch): Promise<IdsByKey> {
-  const keys = batch.map(({ key }) => key);
-  const known = await db
-    .select({ id: properties.id, importKey: properties.importKey })
-    .from(properties)
-    .where(inArray(properties.importKey, keys));
-  return new Map(known.map(({ importKey, id }) => [importKey, id]));
-}
-
-/** Adds what the catalogue lacks, and never changes what it has. Each batch commits by itself. */
+/** Inserts new properties and never updates existing ones. Each batch is its own transaction. */
 export async function importProperties(
   context: CatalogueContext,
   job: ImportJob,
 ): Promise<PropertyImportCounts> {
   const { db, clock } = context;
-  const counts = { added: 0, known: 0, mapsPublished: 0, mapsRefused: 0 };
+  const counts = { added: 0, existing: 0, mapsPublished: 0, mapsRejected: 0 };
+  const findPropertyIds = await createPropertyFinder(db);
 
-  async function saveProperties(batch: Batch): Promise<IdsByKey> {
-    const ids = await findKnownIds(db, batch);
-    const unknown = batch.filter(({ key }) => !ids.has(key)).map(({ item }) => item.details);
-    counts.known += ids.size;
-    counts.added += unknown.length;
-    if (job.dryRun || unknown.length === 0) return ids;
+  async function saveProperties(batch: Batch): Promise<PropertyIdsByKey> {
+    const idsByKey = await findPropertyIds(batch.map(({ key }) => key));
+    const newEntries = batch.filter(({ key }) => !idsByKey.has(key));
+    let addedCount = newEntries.length;
 
-    const added = await db.transaction((transaction) =>
-      addProperties(transaction, unknown, clock.now()),
-    );
-    for (const { importKey, id } of added) ids.set(importKey, id);
-    return ids;
+    if (!job.dryRun) {
+      const newProperties = newEntries.map(({ item }) => item.details);
+      const added = await addProperties(db, newProperties, clock.now());
+      for (const { importKey, id } of added) idsByKey.set(importKey, id);
+      // Fewer than `newEntries` if a concurrent import inserted some of them first.
+      addedCount = added.length;
+    }
+    counts.added += addedCount;
+    counts.existing += batch.length - addedCount;
+    return idsByKey;
   }
 
-  async function saveMaps(batch: Batch, ids: IdsByKey): Promise<void> {
+  async function saveMaps(batch: Batch, idsByKey: PropertyIdsByKey): Promise<void> {
     for (const { lines, key, item } of batch) {
       if (!item.mapPath) continue;
       try {
-        if (await giveFirstMap(context, job, ids.get(key), item.mapPath)) counts.mapsPublished += 1;
+        const isPublished = await publishFirstMap(context, job, idsByKey.get(key), item.mapPath);
+        if (isPublished) counts.mapsPublished += 1;
       } catch (error) {
         if (!(error instanceof ApiError)) throw error;
-        counts.mapsRefused += 1;
+        counts.mapsRejected += 1;
         job.reporter.leftWithoutMap(lines, error.message);
       }
       job.reporter.reached(lines.last);
@@ -68,5 +61,6 @@ export async function importProperties(
   const rowCount = await runImport(job, PROPERTY_ROWS, async (batch) => {
     await saveMaps(batch, await saveProperties(batch));
   });
-  return { ...counts, skipped: rowCount - counts.added - counts.known };
+  if (!job.dryRun && counts.added > 0) await refreshSearchStatistics(db);
+  return { ...counts, skipped: rowCount - counts.added - counts.existing };
 }

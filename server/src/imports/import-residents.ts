@@ -1,37 +1,53 @@
 import { inArray } from 'drizzle-orm';
 
-import { RESIDENT_ROWS } from './resident-rows';
-import { runImport, type ImportJob } from './run-import';
+import { RESIDENT_ROWS, type ResidentRow } from './resident-rows';
+import { runImport, type Entry, type ImportJob, type ImportReporter } from './run-import';
 import type { Database } from '../db/database';
 import { byId } from '../db/rows';
 import { properties } from '../db/schema/properties';
-import { saveResidents } from '../residents/service';
+import { linkByAddress, saveResidents } from '../residents/service';
 
 interface ResidentImportCounts {
   saved: number;
+  /** Saved profiles that have no property, and therefore no map. */
+  unlinked: number;
   skipped: number;
 }
 
-/** Adds each row's profile, or replaces the one with its ResID. Each batch commits by itself. */
+/** Reports and drops rows with an unknown `propertyId`, for which `saveResidents` would throw. */
+async function dropUnknownPropertyIds(
+  db: Database,
+  batch: Entry<ResidentRow>[],
+  reporter: ImportReporter,
+): Promise<ResidentRow[]> {
+  const propertyIds = batch.flatMap(({ item }) => item.propertyId ?? []);
+  const propertiesById = await db
+    .select({ id: properties.id })
+    .from(properties)
+    .where(inArray(properties.id, propertyIds))
+    .then(byId);
+
+  return batch.flatMap(({ lines, item }) => {
+    if (!item.propertyId || propertiesById.has(item.propertyId)) return item;
+    reporter.skipped(lines, `No property has the id ${item.propertyId}.`);
+    return [];
+  });
+}
+
+/** Upserts each row's profile by ResID. Each batch is its own transaction. */
 export async function importResidents(db: Database, job: ImportJob): Promise<ResidentImportCounts> {
-  let saved = 0;
+  const counts = { saved: 0, unlinked: 0 };
 
   const rowCount = await runImport(job, RESIDENT_ROWS, async (batch) => {
-    // Checked here too, so that a wrong id costs its own row and not the whole batch.
-    const namedIds = batch.flatMap(({ item }) => item.propertyId ?? []);
-    const known = await db
-      .select({ id: properties.id })
-      .from(properties)
-      .where(inArray(properties.id, namedIds))
-      .then(byId);
+    const rows = await dropUnknownPropertyIds(db, batch, job.reporter);
+    const rowsWithId = rows.filter((row) => row.propertyId);
+    const rowsWithoutId = rows.filter((row) => !row.propertyId);
+    // Linked before the save, so that a dry run can count unlinked profiles too.
+    const profiles = [...rowsWithId, ...(await linkByAddress(db, rowsWithoutId))];
 
-    const profiles = batch.flatMap(({ lines, item }) => {
-      if (!item.propertyId || known.has(item.propertyId)) return item;
-      job.reporter.skipped(lines, 'No property has that id.');
-      return [];
-    });
     if (!job.dryRun) await saveResidents(db, profiles);
-    saved += profiles.length;
+    counts.saved += profiles.length;
+    counts.unlinked += profiles.filter((profile) => !profile.propertyId).length;
   });
-  return { saved, skipped: rowCount - saved };
+  return { ...counts, skipped: rowCount - counts.saved };
 }

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { readableCase } from './readable-case';
+import { toReadableCase } from './readable-case';
 
 test.each([
   'Prince Hall Apartments',
@@ -24,18 +24,27 @@ test.each([
   'Winston-Salem',
   'Macon',
 ])('%s reads the same from capitals and from small letters', (name) => {
-  expect(readableCase(name.toUpperCase())).toBe(name);
-  expect(readableCase(name.toLowerCase())).toBe(name);
+  expect(toReadableCase(name.toUpperCase())).toBe(name);
+  expect(toReadableCase(name.toLowerCase())).toBe(name);
 });
 
 test.each([
   ['JOHN McGRAW COURT', 'John McGraw Court'],
+  ['JENKINS Apartments', 'Jenkins Apartments'],
+  ['POND RUN Senior Housing', 'Pond Run Senior Housing'],
   ['MORNING HILLS and Southview Apartments', 'Morning Hills and Southview Apartments'],
 ])('%s loses only its capitals', (written, expected) => {
-  expect(readableCase(written)).toBe(expected);
+  expect(toReadableCase(written)).toBe(expected);
 });
 
 test.each(['DeKalb Commons', 'MARC Apartments', 'The Lofts On Main', 'eVillage'])(
   '%s stays as it was written',
-  (name) => expect(readableCase(name)).toBe(name),
+  (name) => expect(toReadableCase(name)).toBe(name),
+);
+
+test.each(['straße', 'µm'])(
+  '%s is unchanged, because uppercasing would replace a letter',
+  (word) => {
+    expect(toReadableCase(word)).toBe(word);
+  },
 );

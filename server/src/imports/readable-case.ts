@@ -3,8 +3,8 @@ function wordSet(words: string): Set<string> {
 }
 
 /** Those that could pass for a word. One with no vowel needs no entry. */
-const INITIALISMS = wordSet(`AFL AHEPA AHRC ALF ALP AME AMP ASI CAC CIO CMI COF CWA GI HRA HUD IOOF
-  NE NSA PO PRAC RAD SE SRO TELACU UAW UCP UFAS US USA VA VIP VOA YMCA YWCA`);
+const INITIALISMS = wordSet(`AFL AHEPA AHRC ALF ALP AME AMP ASI CAC CIO CMI COF COGIC CWA GI HRA
+  HUD IOOF LIHTC NE NSA PO PRAC RAD SE SRO TELACU UAW UCP UFAS US USA VA VIP VOA YMCA YWCA`);
 
 /** Words cut short, which have no vowel and yet are not initials. */
 const CONTRACTIONS =
@@ -23,7 +23,8 @@ const ORDINAL = /^\d+(ST|ND|RD|TH)$/;
 /** The end of a word, as against the start of the text or a dash, slash or bracket. */
 const MID_PHRASE = /[\p{L}\p{N}.'] $/u;
 const ALSO_KNOWN_AS = /\b(AKA|DBA|FKA) ?$/i;
-const TWO_WORDS_IN_CAPITALS = /\p{Lu}{4} \p{Lu}{4}/u;
+/** Uppercase text that is too long to be an initialism. */
+const LONG_UPPERCASE_RUN = /\p{Lu}{6}|\p{Lu}{4} (?![IVX]+\b)\p{Lu}{3}/u;
 
 function staysInCapitals(word: string): boolean {
   if (CONTRACTIONS.has(word)) return false;
@@ -47,14 +48,17 @@ function hasOrdinaryCase(text: string): boolean {
   return capitals > 0 && capitals <= smallLetters;
 }
 
-/** Recases a name that is largely in capitals, or has none. Any other is left as it was written. */
-export function readableCase(text: string): string {
-  if (hasOrdinaryCase(text) && !TWO_WORDS_IN_CAPITALS.test(text)) return text;
-  return text.replace(WORDS, (written: string, start: number) => {
-    if (hasOrdinaryCase(written)) return written;
-    const word = written.toUpperCase();
-    const before = text.slice(0, start);
-    const after = text.slice(start + written.length);
+/** Converts uppercase and all-lowercase `text` to title case. Mixed-case text is unchanged. */
+export function toReadableCase(text: string): string {
+  if (hasOrdinaryCase(text) && !LONG_UPPERCASE_RUN.test(text)) return text;
+  return text.replace(WORDS, (originalWord: string, offset: number) => {
+    const word = originalWord.toUpperCase();
+    // Uppercasing replaces some letters: "ß" becomes "SS".
+    const isLossless = word.toLowerCase() === originalWord.toLowerCase();
+    if (hasOrdinaryCase(originalWord) || !isLossless) return originalWord;
+
+    const before = text.slice(0, offset);
+    const after = text.slice(offset + originalWord.length);
     const joinsWords = MID_PHRASE.test(before) && after.startsWith(' ');
     const isSmall = SMALL_WORDS.has(word) && joinsWords && !ALSO_KNOWN_AS.test(before);
     return isSmall ? word.toLowerCase() : recaseWord(word);

@@ -10,6 +10,8 @@ import { ADDRESS_TITLES, tidyAddress, tidyName } from './address';
 import { parseDecimal } from './decimal';
 import type { RowFormat } from './run-import';
 
+export type ResidentRow = ResidentInput & { resId: string };
+
 function numbered(...words: string[]): string[] {
   return words.flatMap((word) => [`${word} number`, `${word} no`, word]);
 }
@@ -55,7 +57,7 @@ function refuseRewritten(label: string, text = ''): void {
 }
 
 /** No message here repeats a cell, since the report must not show a phone or a gate code. */
-export const RESIDENT_ROWS: RowFormat<keyof typeof COLUMNS, ResidentInput & { resId: string }> = {
+export const RESIDENT_ROWS: RowFormat<keyof typeof COLUMNS, ResidentRow> = {
   columns: COLUMNS,
   keyName: 'ResID',
   keyOf: ({ resId }) => resId,
@@ -69,7 +71,7 @@ export const RESIDENT_ROWS: RowFormat<keyof typeof COLUMNS, ResidentInput & { re
       ...values,
       ...tidyAddress(values),
       firstName: values.firstName && tidyName(values.firstName),
-      unitFloor: parseDecimal(values.unitFloor),
+      unitFloor: values.unitFloor && parseDecimal(values.unitFloor),
       active: parseInput(activeSchema, values.active),
     });
     return { ...profile, resId };

@@ -38,43 +38,52 @@ export interface RowFormat<Field extends string, Item> {
 
 const BATCH_SIZE = 1000;
 
-/** Hands a file's valid rows to `save` in batches, reports the others, and counts them all. */
+/** Passes valid rows to `saveBatch`, reports invalid rows, and returns the total row count. */
 export async function runImport<Field extends string, Item>(
   job: ImportJob,
   format: RowFormat<Field, Item>,
-  save: (batch: Entry<Item>[]) => Promise<void>,
+  saveBatch: (batch: Entry<Item>[]) => Promise<void>,
 ): Promise<number> {
   const { header, rows } = await openTable(job.file, format.columns, job);
   job.reporter.foundHeader(header);
-  const lineOfKey = new Map<string, number>();
+  const lineNumbersByKey = new Map<string, number>();
 
-  function toEntry({ lines, read }: TableRow<Field>): Entry<Item> {
+  function parseEntry({ lines, read }: TableRow<Field>): Entry<Item> {
     const item = format.parse(read());
     const key = format.keyOf(item);
-    const earlier = lineOfKey.get(key);
-    if (earlier) throw new ApiError('conflict', `Line ${earlier} has the same ${format.keyName}.`);
-    lineOfKey.set(key, lines.first);
+    const previousLine = lineNumbersByKey.get(key);
+    if (previousLine) {
+      throw new ApiError('conflict', `Line ${previousLine} has the same ${format.keyName}.`);
+    }
+    lineNumbersByKey.set(key, lines.first);
     return { lines, key, item };
   }
 
   let batch: Entry<Item>[] = [];
   let rowCount = 0;
+  let firstError: ApiError | undefined;
   for await (const row of rows) {
     rowCount += 1;
     job.reporter.reached(row.lines.first);
     try {
-      batch.push(toEntry(row));
+      batch.push(parseEntry(row));
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
+      firstError ??= error;
       job.reporter.skipped(row.lines, error.message);
     }
     if (batch.length === BATCH_SIZE) {
-      await save(batch);
+      await saveBatch(batch);
       batch = [];
     }
   }
-  if (batch.length > 0) await save(batch);
+  if (batch.length > 0) await saveBatch(batch);
 
-  if (lineOfKey.size === 0) throw new ApiError('invalid_input', 'The file has no row to import.');
+  if (lineNumbersByKey.size === 0) {
+    const message = firstError
+      ? `Every row was skipped. First error: ${firstError.message}`
+      : 'The file has no rows below its header.';
+    throw new ApiError('invalid_input', message);
+  }
   return rowCount;
 }

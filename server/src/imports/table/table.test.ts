@@ -64,6 +64,7 @@ describe('CSV', () => {
   test.each([
     ['Oak, Inc.,1', /more cells than the header/],
     ['Peña,1', /"name" cell is not UTF-8 text/],
+    ['\u001B[32mOak,1', /"name" cell contains a control character/],
     ['Oak,#REF!', /"code" cell holds the spreadsheet error #REF!/],
     ['Oak,"1\nAsh,"2"', /"code" cell opens a quotation mark/],
   ])('refuses the row %j alone', async (row, reason) => {
@@ -75,7 +76,8 @@ describe('CSV', () => {
   });
 
   test.each([
-    ['', {}, /no header with name, code in the first 30 rows/],
+    ['', {}, /list\.csv is empty/],
+    ['Oak,1', {}, /no header with name, code in the first 30 rows/],
     ['name,note\nOak,1', {}, /no column for code: add it, or name it with --column code=/],
     ['name,code,code\nOak,1,2', {}, /Two columns are titled "code"/],
     ['name,code\nOak,1\n"Elm,2\nAsh,3', {}, /stopped at line 3, where a quotation mark opens/],
@@ -126,8 +128,16 @@ describe('XLSX', () => {
     expect(await readSheets(sheets, { sheet: 'South' })).toEqual({ 2: { name: 'Elm', code: '2' } });
   });
 
-  test('a damaged workbook and an old one each say what is wrong', async () => {
+  test('rejects a corrupt workbook', async () => {
     await expect(read('list.xlsx', 'name,code')).rejects.toThrow(/is damaged/);
-    await expect(read('list.xls', '')).rejects.toThrow('Save this .xls file as XLSX or CSV first.');
+  });
+
+  test('rejects the legacy XLS format', async () => {
+    await expect(read('list.xls', 'name,code')).rejects.toThrow(/Save this .xls file as XLSX/);
+  });
+
+  test('rejects a workbook over 20 MB before parsing it', async () => {
+    const contents = Buffer.alloc(20 * 2 ** 20 + 1);
+    await expect(read('list.xlsx', contents)).rejects.toThrow(/exceeds the 20 MB limit/);
   });
 });

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { ApiError } from '@whichdoor/core/api/errors';
 
-import { cellText } from './cell-text';
+import { readCellText } from './cell-text';
 import { readCsv } from './csv';
 import type { Cell, Grid, Lines } from './grid';
 import { findHeader, type Columns, type Header } from './header';
@@ -29,18 +29,29 @@ export interface Table<Field extends string> {
   rows: AsyncIterable<TableRow<Field>>;
 }
 
-const WORKBOOKS = ['.xlsx', '.xlsm'];
-const OTHER_SPREADSHEETS = ['.xls', '.xlsb', '.ods', '.numbers'];
+const WORKBOOK_EXTENSIONS = ['.xlsx', '.xlsm'];
+const UNSUPPORTED_EXTENSIONS = ['.xls', '.xlsb', '.ods', '.numbers'];
+/** A workbook is parsed in memory, where it takes about 50 times its file size. */
+const MAX_WORKBOOK_MEGABYTES = 20;
 
 async function readGrids(file: string): Promise<Grid[]> {
-  const found = await stat(file).catch(() => undefined);
-  if (!found?.isFile()) throw new ApiError('not_found', `There is no file at ${file}.`);
+  const stats = await stat(file).catch(() => undefined);
+  if (!stats?.isFile()) throw new ApiError('not_found', `There is no file at ${file}.`);
+  if (stats.size === 0) throw new ApiError('invalid_input', `${file} is empty.`);
 
   const extension = path.extname(file).toLowerCase();
-  if (OTHER_SPREADSHEETS.includes(extension)) {
+  if (UNSUPPORTED_EXTENSIONS.includes(extension)) {
     throw new ApiError('invalid_input', `Save this ${extension} file as XLSX or CSV first.`);
   }
-  return WORKBOOKS.includes(extension) ? readWorkbook(file) : readCsv(file);
+  if (!WORKBOOK_EXTENSIONS.includes(extension)) return readCsv(file);
+
+  if (stats.size > MAX_WORKBOOK_MEGABYTES * 2 ** 20) {
+    throw new ApiError(
+      'too_large',
+      `${file} exceeds the ${MAX_WORKBOOK_MEGABYTES} MB limit for XLSX: save it as "CSV UTF-8".`,
+    );
+  }
+  return readWorkbook(file);
 }
 
 function withChosenTitles(known: Columns<string>, chosen: Record<string, string>): Columns<string> {
@@ -68,7 +79,7 @@ function readValues({ titles, positions }: Header, cells: Cell[]): RowValues<str
   }
   const values: RowValues<string> = {};
   for (const [field, position] of positions) {
-    values[field] = cellText(cells[position] ?? '', titles[position] ?? field);
+    values[field] = readCellText(cells[position] ?? '', titles[position] ?? field);
   }
   return values;
 }
