@@ -3,6 +3,7 @@ import { createRequire } from 'node:module';
 import { parseInput } from '@whichdoor/core/api/errors';
 import { searchRequestSchema } from '@whichdoor/core/api/search';
 import * as limits from '@whichdoor/core/limits';
+import { UPLOAD_TERMS } from '@whichdoor/core/messages';
 import { Eta } from 'eta';
 import { Router, type ErrorRequestHandler, type RequestHandler } from 'express';
 
@@ -72,7 +73,7 @@ export function createPageRouter(context: ServerContext): Router {
   router.get('/coverage', createCoverageHandler(context), createCoverageErrorHandler(context));
 
   router.get('/privacy', (_request, response) => {
-    response.send(renderPage(context, 'privacy'));
+    response.send(renderPage(context, 'privacy', { uploadTerms: UPLOAD_TERMS }));
   });
 
   for (const [route, file] of Object.entries(ASSET_FILES_BY_ROUTE)) {
