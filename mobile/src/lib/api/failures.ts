@@ -1,18 +1,21 @@
 import { ApiError, type ErrorCode } from '@whichdoor/core/api/errors';
 
-/** No answer came from our server: no signal, a timeout, or a Wi-Fi portal answering instead. */
-export class UnreachableError extends Error {
+/** A client-side error whose `message` is written for display. */
+export class UserFacingError extends Error {}
+
+/** The server did not respond: no connection, a timeout, or a captive portal's response. */
+export class UnreachableError extends UserFacingError {
   constructor(options?: ErrorOptions) {
     super("Can't reach Whichdoor. Check your signal and try again.", options);
     this.name = 'UnreachableError';
   }
 }
 
-export function isRefusal(error: unknown, code: ErrorCode): error is ApiError {
+export function hasErrorCode(error: unknown, code: ErrorCode): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }
 
-const FINAL_REFUSALS: ErrorCode[] = [
+const PERMANENT_ERROR_CODES: ErrorCode[] = [
   'invalid_input',
   'photo_too_small',
   'forbidden',
@@ -21,12 +24,12 @@ const FINAL_REFUSALS: ErrorCode[] = [
   'too_large',
 ];
 
-/** True when sending the same request again can never succeed. */
-export function isFinalRefusal(error: unknown): error is ApiError {
-  return error instanceof ApiError && FINAL_REFUSALS.includes(error.code);
+/** True when a retry of the same request cannot succeed. */
+export function isPermanentError(error: unknown): error is ApiError {
+  return error instanceof ApiError && PERMANENT_ERROR_CODES.includes(error.code);
 }
 
-export function describeFailure(error: unknown): string {
-  const isFitToShow = error instanceof ApiError || error instanceof UnreachableError;
-  return isFitToShow ? error.message : 'Something went wrong. Try again.';
+export function getErrorMessage(error: unknown): string {
+  const isDisplayable = error instanceof ApiError || error instanceof UserFacingError;
+  return isDisplayable ? error.message : 'Something went wrong. Try again.';
 }

@@ -3,10 +3,13 @@ import { SERVER_TIME_HEADER } from '@whichdoor/core/api/headers';
 
 import type { ApiObserver, PhotoTransfer } from './client';
 import { UnreachableError } from './failures';
+import { startAbortTimeout } from '../timeout';
 
+/** After this delay the app switches to offline mode, but the request is not aborted. */
+const OFFLINE_TIMEOUT_MS = 4000;
 const REQUEST_TIMEOUT_MS = 15_000;
-/** A photo on one bar may take minutes, so it is given up on only when it stops moving. */
-const UPLOAD_STALL_MS = 60_000;
+/** An upload can take minutes, so it times out only when it reports no progress. */
+const UPLOAD_IDLE_TIMEOUT_MS = 60_000;
 
 export interface Reply {
   status: number;
@@ -44,31 +47,7 @@ interface Transport {
   upload(path: string, fields: Fields, photo: PhotoTransfer): Promise<Reply>;
 }
 
-interface Deadline {
-  signal: AbortSignal;
-  extend(): void;
-  clear(): void;
-}
-
-function startDeadline(milliseconds: number, cancelled?: AbortSignal): Deadline {
-  const controller = new AbortController();
-  const abort = (): void => controller.abort();
-  let timer = setTimeout(abort, milliseconds);
-  cancelled?.addEventListener('abort', abort);
-  return {
-    signal: controller.signal,
-    extend() {
-      clearTimeout(timer);
-      timer = setTimeout(abort, milliseconds);
-    },
-    clear() {
-      clearTimeout(timer);
-      cancelled?.removeEventListener('abort', abort);
-    },
-  };
-}
-
-function asText(fields: Fields): Record<string, string> {
+function stringifyFields(fields: Fields): Record<string, string> {
   const present = Object.entries(fields).filter(([, value]) => value !== undefined);
   return Object.fromEntries(present.map(([name, value]) => [name, String(value)]));
 }
@@ -86,20 +65,23 @@ export function createTransport(
 ): Transport {
   const authorization: Record<string, string> = token ? { Authorization: `Bearer ${token}` } : {};
 
-  function failAsUnreachable(cause: unknown): never {
+  function throwUnreachable(cause: unknown): never {
     observer?.onUnreachable();
     throw new UnreachableError({ cause });
   }
 
-  async function observe(exchange: Promise<Reply>, cancelled?: AbortSignal): Promise<Reply> {
-    const reply = await exchange.catch((error: unknown) => {
-      if (cancelled?.aborted) throw error;
-      return failAsUnreachable(error);
+  async function observeReply(
+    pendingReply: Promise<Reply>,
+    callerSignal?: AbortSignal,
+  ): Promise<Reply> {
+    const reply = await pendingReply.catch((error: unknown) => {
+      if (callerSignal?.aborted) throw error;
+      return throwUnreachable(error);
     });
 
     // Only our server sends this header; a Wi-Fi portal or a failing proxy does not.
     const serverTime = reply.headers.get(SERVER_TIME_HEADER);
-    if (!serverTime) return failAsUnreachable(reply.status);
+    if (!serverTime) return throwUnreachable(reply.status);
 
     observer?.onReply(new Date(serverTime));
     if (reply.status === 401 && token) observer?.onSessionEnded();
@@ -114,32 +96,36 @@ export function createTransport(
 
   return {
     request(method, path, { query = {}, body, signal } = {}) {
-      const search = new URLSearchParams(asText(query)).toString();
-      const deadline = startDeadline(REQUEST_TIMEOUT_MS, signal);
-      const exchange = fetchReply(`${baseUrl}${path}${search ? `?${search}` : ''}`, {
+      const search = new URLSearchParams(stringifyFields(query)).toString();
+      const timeout = startAbortTimeout(REQUEST_TIMEOUT_MS, signal);
+      const pendingReply = fetchReply(`${baseUrl}${path}${search ? `?${search}` : ''}`, {
         method,
         headers: body ? { ...authorization, 'Content-Type': 'application/json' } : authorization,
         body: JSON.stringify(body),
-        signal: deadline.signal,
+        signal: timeout.signal,
       });
-      return observe(exchange, signal).finally(deadline.clear);
+      const offlineTimer = setTimeout(() => observer?.onUnreachable(), OFFLINE_TIMEOUT_MS);
+      return observeReply(pendingReply, signal).finally(() => {
+        clearTimeout(offlineTimer);
+        timeout.clearTimer();
+      });
     },
 
     upload(path, fields, photo) {
-      const deadline = startDeadline(UPLOAD_STALL_MS, photo.signal);
-      const exchange = sendMultipart({
+      const timeout = startAbortTimeout(UPLOAD_IDLE_TIMEOUT_MS, photo.signal);
+      const pendingReply = sendMultipart({
         url: baseUrl + path,
         headers: authorization,
-        fields: asText(fields),
+        fields: stringifyFields(fields),
         fileField: 'photo',
         uri: photo.uri,
-        signal: deadline.signal,
+        signal: timeout.signal,
         onProgress(fraction) {
-          deadline.extend();
+          timeout.restartTimer();
           photo.onProgress?.(fraction);
         },
       });
-      return observe(exchange, photo.signal).finally(deadline.clear);
+      return observeReply(pendingReply, photo.signal).finally(timeout.clearTimer);
     },
   };
 }

@@ -1,0 +1,62 @@
+import type { Position } from '@whichdoor/core/api/fields';
+import type { SearchResult } from '@whichdoor/core/api/search';
+import { SEARCH_MAX_CHARACTERS } from '@whichdoor/core/limits';
+import { createLocalSearch } from '@whichdoor/core/search/local';
+import { useMemo } from 'react';
+
+import type { Pagination } from '@/components/shell/CardList';
+import { flattenPages } from '@/lib/api/query-cache';
+import { useServerSearch } from '@/lib/api/search';
+
+import { useAccount, useIsOnline } from './useAccount';
+import { useDebouncedValue } from './useDebouncedValue';
+import { useRecords } from './useLocalData';
+
+const SEARCH_DEBOUNCE_MS = 120;
+
+export interface PropertySearch {
+  results: SearchResult[];
+  /** The query that produced `results`. It can lag behind the input. */
+  queryText: string;
+  status: 'loading' | 'success' | 'offline' | 'error';
+  error: unknown;
+  pagination?: Pagination;
+  refetch(): void;
+}
+
+function useLocalResults(queryText: string, position: Position | null): SearchResult[] {
+  const properties = useRecords(useAccount().localData.properties);
+  const searchLocally = useMemo(() => createLocalSearch([...properties.values()]), [properties]);
+  return useMemo(
+    () => searchLocally(queryText, position ?? undefined),
+    [searchLocally, queryText, position],
+  );
+}
+
+/** Returns local matches immediately, and replaces them when the server responds. */
+export function usePropertySearch(inputText: string, position: Position | null): PropertySearch {
+  const isOnline = useIsOnline();
+  const queryText = Array.from(inputText.trim()).slice(0, SEARCH_MAX_CHARACTERS).join('');
+  const debouncedText = useDebouncedValue(queryText, SEARCH_DEBOUNCE_MS);
+  const localResults = useLocalResults(queryText, position);
+  const serverQuery = useServerSearch({ q: debouncedText, ...position });
+  const serverResults = useMemo(() => flattenPages(serverQuery.data), [serverQuery.data]);
+
+  const serverQueryText = serverQuery.data?.pages[0]?.queryText;
+  const base = { queryText, error: serverQuery.error, refetch: () => void serverQuery.refetch() };
+
+  if (!isOnline) return { ...base, status: 'offline', results: localResults };
+  if (serverQueryText === queryText) {
+    return { ...base, status: 'success', results: serverResults, pagination: serverQuery };
+  }
+  if (serverQuery.error) return { ...base, status: 'error', results: localResults };
+
+  const localFullMatches = queryText ? localResults.filter(({ match }) => match === 'full') : [];
+  if (localFullMatches.length > 0) return { ...base, status: 'loading', results: localFullMatches };
+  return {
+    ...base,
+    status: 'loading',
+    results: serverResults,
+    queryText: serverQueryText ?? queryText,
+  };
+}
