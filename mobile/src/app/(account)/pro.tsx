@@ -1,0 +1,1 @@
+export { ProRequired as default } from '@/components/settings/ProRequired';

@@ -1,0 +1,1 @@
+export { UploadForm as default } from '@/components/upload/UploadForm';

@@ -1,0 +1,89 @@
+import type { MapImage } from '@whichdoor/core/api/maps';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useAccount } from '@/hooks/useAccount';
+import { useRecord } from '@/hooks/useLocalData';
+import { getMapFileName } from '@/lib/offline/map-files';
+import { showErrorToast } from '@/store/toast';
+
+import { ApiImage } from './ApiImage';
+
+interface ProgressiveMapImageProps {
+  map: MapImage;
+  propertyName: string;
+  /** Loads the `full` size and decodes it without downscaling, for zooming. */
+  isFullSize?: boolean;
+  /** Called when the `preview` size or a stored `full` size has loaded. */
+  onLoad?: () => void;
+  onErrorChange: (hasError: boolean) => void;
+}
+
+/** Stacks the `thumb`, `preview` and `full` sizes, so the image sharpens without flicker. */
+export function ProgressiveMapImage({
+  map,
+  propertyName,
+  isFullSize = false,
+  onLoad,
+  onErrorChange,
+}: ProgressiveMapImageProps): ReactNode {
+  const { localData, mapDownloader } = useAccount();
+  const thumbFile = useRecord(localData.mapFiles, getMapFileName(map, 'thumb'));
+  const fullFile = useRecord(localData.mapFiles, getMapFileName(map, 'full'));
+  const isDownloading = useRecord(mapDownloader, map.id) !== undefined;
+  const [isPreviewLoaded, setIsPreviewLoaded] = useState(false);
+
+  // `full` is requested after `preview`, so the two do not compete for bandwidth.
+  const needsRemoteFull = isFullSize && isPreviewLoaded && !isDownloading;
+  const layerProps = { contentFit: 'fill', allowDownscaling: !isFullSize } as const;
+
+  function handleLoad(): void {
+    onErrorChange(false);
+    onLoad?.();
+  }
+
+  function handlePreviewLoad(): void {
+    setIsPreviewLoaded(true);
+    handleLoad();
+  }
+
+  function deleteCorruptFile(): void {
+    if (fullFile) localData.mapFiles.deleteFile(fullFile.name).catch(showErrorToast);
+  }
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Map of ${propertyName}`}
+      className="pointer-events-none flex-1"
+    >
+      <ApiImage
+        testID="map-thumb"
+        path={map.urls.thumb}
+        localUri={thumbFile?.uri}
+        contentFit="fill"
+      />
+      {(!fullFile || isPreviewLoaded) && (
+        <ApiImage
+          testID="map-preview"
+          path={map.urls.preview}
+          priority="high"
+          onLoad={handlePreviewLoad}
+          onError={() => onErrorChange(true)}
+          {...layerProps}
+        />
+      )}
+      {(fullFile || needsRemoteFull) && (
+        <ApiImage
+          testID="map-full"
+          path={map.urls.full}
+          localUri={fullFile?.uri}
+          onLoad={handleLoad}
+          onError={deleteCorruptFile}
+          {...layerProps}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,82 @@
+import type { Property } from '@whichdoor/core/api/properties';
+import { findUnit } from '@whichdoor/core/units/match';
+import { useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
+
+import { useActiveMap } from '@/components/map/MapPager';
+import { NoteCard } from '@/components/notes/NoteCard';
+import { ScoreCard } from '@/components/score/ScoreCard';
+import { OfflineBanner } from '@/components/shell/OfflineBanner';
+import { Notice } from '@/components/ui';
+import { useRecordRecent } from '@/hooks/useRecordRecent';
+import { openPropertyScreen } from '@/lib/navigation';
+
+import { DetailActionBar } from './DetailActionBar';
+import { DetailHeader } from './DetailHeader';
+import { DetailMaps } from './DetailMaps';
+import { DetailMenus } from './DetailMenus';
+import { FeatureChips } from './Features';
+import { LocationCard } from './LocationCard';
+import { PropertyHeading } from './PropertyHeading';
+import { UnitNotice } from './UnitNotice';
+
+interface PropertyDetailProps {
+  property: Property;
+  isPlaceholder: boolean;
+  /** The unit extracted from the search text, or an empty string. */
+  unit: string;
+}
+
+export function PropertyDetail({ property, isPlaceholder, unit }: PropertyDetailProps): ReactNode {
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollOffset = useScrollOffset(scrollRef);
+  const handleMapLoad = useRecordRecent(property, isPlaceholder);
+  const activeMap = useActiveMap(property.maps);
+  const { map } = activeMap;
+  const unitMatch = useMemo(() => (map ? findUnit(map.pins, unit) : null), [map, unit]);
+
+  function openViewer(focus?: 'unit'): void {
+    openPropertyScreen(property.id, 'map', { mapId: map?.id, unit, focus });
+  }
+
+  return (
+    <View className="flex-1 bg-page">
+      <DetailHeader property={property} scrollOffset={scrollOffset} />
+      <Animated.ScrollView ref={scrollRef}>
+        <DetailMaps
+          property={property}
+          activeMap={activeMap}
+          markedPins={unitMatch?.pins ?? []}
+          onLoad={handleMapLoad}
+          onPress={() => openViewer()}
+        />
+        <View className="-mt-5 rounded-t-3xl bg-page">
+          <View className="w-full max-w-content gap-4 self-center px-gutter pb-6 pt-5">
+            <PropertyHeading property={property} />
+            <OfflineBanner detail="Showing what's saved." />
+            {property.status === 'hidden' && (
+              <Notice
+                tone="warning"
+                icon="eye-off-outline"
+                message="Hidden. Drivers can't find this property."
+              />
+            )}
+            {unit !== '' && map && !isPlaceholder && <UnitNotice unit={unit} match={unitMatch} />}
+            <FeatureChips features={property.features} />
+            <NoteCard propertyId={property.id} />
+            <ScoreCard property={property} />
+            <LocationCard property={property} />
+            <DetailMenus property={property} map={map} />
+          </View>
+        </View>
+      </Animated.ScrollView>
+      <DetailActionBar
+        property={property}
+        map={map}
+        hasUnitMatch={unitMatch !== null}
+        onOpenViewer={openViewer}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { Image } from 'expo-image';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { ApiImage } from '@/components/map/ApiImage';
+import { ViewerFrame } from '@/components/viewer/ViewerFrame';
+import { ZoomableView } from '@/components/viewer/ZoomableView';
+import { useAccount } from '@/hooks/useAccount';
+import { useRecord } from '@/hooks/useLocalData';
+import type { Size } from '@/lib/map/geometry';
+
+import { getUploadName } from './UploadCard';
+import { UploadLoader } from './UploadLoader';
+
+const PHOTO_PROPS = { alt: 'Map photo', allowDownscaling: false };
+
+function PhotoViewer({
+  title,
+  imageSize,
+  children,
+}: PropsWithChildren<{ title: string; imageSize: Size }>): ReactNode {
+  return (
+    <ViewerFrame title={title} fallbackHref="/uploads">
+      {(slotProps) => (
+        <ZoomableView imageSize={imageSize} {...slotProps}>
+          {children}
+        </ZoomableView>
+      )}
+    </ViewerFrame>
+  );
+}
+
+export function UploadPhotoViewer({ uploadId }: { uploadId: string }): ReactNode {
+  const { queuedUploads, photoFiles } = useAccount().localData;
+  const queuedUpload = useRecord(queuedUploads, uploadId);
+
+  if (queuedUpload) {
+    const { name, photo } = queuedUpload;
+    return (
+      <PhotoViewer title={name} imageSize={photo}>
+        <Image
+          source={photoFiles.getFile(photo.fileName)?.uri}
+          style={StyleSheet.absoluteFill}
+          {...PHOTO_PROPS}
+        />
+      </PhotoViewer>
+    );
+  }
+  return (
+    <UploadLoader id={uploadId} fallbackHref="/uploads">
+      {(upload) => (
+        <PhotoViewer title={getUploadName(upload)} imageSize={upload}>
+          <ApiImage path={upload.thumbUrl} />
+          <ApiImage path={upload.imageUrl} {...PHOTO_PROPS} />
+        </PhotoViewer>
+      )}
+    </UploadLoader>
+  );
+}
