@@ -1,0 +1,22 @@
+const DEFAULT_SETTINGS = {
+  usesDemoLocation: true,
+  isDemoLocationGranted: false,
+  isCameraAllowed: true,
+  hasMailAccount: false,
+  isPanelHidden: false,
+};
+
+export type PreviewSetting = keyof typeof DEFAULT_SETTINGS;
+
+export function getSettingKey(name: PreviewSetting): string {
+  return `whichdoor-preview/${name}`;
+}
+
+export function readPreviewSetting(name: PreviewSetting): boolean {
+  const storedValue = localStorage.getItem(getSettingKey(name));
+  return storedValue === null ? DEFAULT_SETTINGS[name] : storedValue === 'true';
+}
+
+export function writePreviewSetting(name: PreviewSetting, value: boolean): void {
+  localStorage.setItem(getSettingKey(name), String(value));
+}
