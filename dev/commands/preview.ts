@@ -31,6 +31,8 @@ async function main(): Promise<void> {
         EXPO_OFFLINE: '1',
         // Skips the download of React Native DevTools.
         EXPO_UNSTABLE_HEADLESS: '1',
+        // Headless mode enables this setting, which prints a warning at every start.
+        EXPO_NO_WEB_SETUP: '0',
         BROWSER: 'none',
       },
       isInteractive: false,
