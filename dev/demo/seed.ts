@@ -7,22 +7,17 @@ import { restoreMapImages, seedMaps } from './maps';
 import { PROPERTY_KEYS, seedProperties } from './properties';
 import { hasDemoResidents, seedResidents } from './residents';
 import { seedSurveys } from './surveys';
+import { runTasks } from './tasks';
 import { DEMO_UPLOADS, restoreUploadImages, seedUpload } from './uploads';
-
-/** Like `Promise.all`, but rejects only after every task has settled, so the pool can be closed. */
-async function waitForTasks(tasks: Promise<void>[]): Promise<void> {
-  await Promise.allSettled(tasks);
-  await Promise.all(tasks);
-}
 
 /** Each step inserts only missing rows, so an interrupted run resumes. */
 async function insertDemoData(context: ServerContext): Promise<void> {
   const moderator = await grantModerator(context.db, MODERATOR_EMAIL, context.clock.now());
   await seedProperties(context);
   await seedDriverAccount(context);
-  await waitForTasks([
-    ...DEMO_UPLOADS.map((upload) => seedUpload(context, moderator, upload)),
-    ...PROPERTY_KEYS.map(async (key) => {
+  await runTasks([
+    ...DEMO_UPLOADS.map((upload) => () => seedUpload(context, moderator, upload)),
+    ...PROPERTY_KEYS.map((key) => async () => {
       await seedMaps(context, key);
       await seedSurveys(context, key);
     }),
@@ -33,9 +28,9 @@ async function insertDemoData(context: ServerContext): Promise<void> {
 
 /** A second checkout shares the database with the first, but not the media directory. */
 async function restoreDemoImages(context: ServerContext): Promise<void> {
-  await waitForTasks([
-    ...DEMO_UPLOADS.map((upload) => restoreUploadImages(context, upload)),
-    ...PROPERTY_KEYS.map((key) => restoreMapImages(context, key)),
+  await runTasks([
+    ...DEMO_UPLOADS.map((upload) => () => restoreUploadImages(context, upload)),
+    ...PROPERTY_KEYS.map((key) => () => restoreMapImages(context, key)),
   ]);
 }
 
