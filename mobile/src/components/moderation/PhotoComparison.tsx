@@ -43,7 +43,7 @@ export function PhotoComparison({
   upload: Upload;
   property: PropertySummary | null;
 }): ReactNode {
-  const aspectRatio = property?.currentMap ? 0.9 : 4 / 3;
+  const aspectRatio = property?.currentMap ? 0.9 : Math.max(1, upload.width / upload.height);
   return (
     <View className="flex-row gap-2.5">
       <ImageTile

@@ -13,6 +13,7 @@ import { clampValue } from '@/lib/map/geometry';
 import { getPinName, type PinEditorAction } from '@/lib/map/pin-editor';
 import { PALETTES } from '@/theme/tokens';
 
+const TOUCH_TARGET_SIZE = 48;
 const LABEL_STYLE = { color: PALETTES.light['on-accent'] };
 
 interface DraggablePinProps {
@@ -45,7 +46,7 @@ export const DraggablePin = memo(function DraggablePin({
     .onEnd(() => scheduleOnRN(dispatch, { type: 'move', index, point: anchorPoint.get() }));
 
   return (
-    <MapAnchor point={anchorPoint}>
+    <MapAnchor isInteractive point={anchorPoint} size={TOUCH_TARGET_SIZE}>
       <GestureDetector gesture={Gesture.Race(drag, tap)}>
         <View
           collapsable={false}
@@ -57,7 +58,7 @@ export const DraggablePin = memo(function DraggablePin({
           <View className="min-h-12 min-w-12 items-center justify-center">
             <View
               className={clsx(
-                'min-w-7 max-w-24 items-center rounded-full border-2 border-light-page px-1.5 py-1',
+                'min-w-7 max-w-12 items-center rounded-full border-2 border-light-page p-1',
                 isSelected ? 'bg-light-accent' : 'bg-dark-page',
               )}
             >

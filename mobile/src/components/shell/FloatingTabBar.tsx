@@ -69,8 +69,10 @@ function TabGroup({ tabs, state, navigation }: BottomTabBarProps & { tabs: Tab[]
 }
 
 export function FloatingTabBar(props: BottomTabBarProps): ReactNode {
+  const paddingBottom = useBarBottom();
   return (
-    <View className="absolute inset-x-0 px-[2%]" style={{ bottom: useBarBottom() }}>
+    <View className="absolute inset-x-0 bottom-0 px-[2%]" style={{ paddingBottom }}>
+      <View className="absolute inset-x-0 bottom-0 bg-page" style={{ top: BAR_HEIGHT / 2 }} />
       <View
         className="w-full max-w-[480px] flex-row items-center self-center rounded-full border border-border bg-card px-1.5"
         style={[SHADOWS.floating, { height: BAR_HEIGHT }]}

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ApiImage } from '@/components/map/ApiImage';
@@ -14,13 +14,15 @@ import { UploadLoader } from './UploadLoader';
 
 const PHOTO_PROPS = { alt: 'Map photo', allowDownscaling: false };
 
-function PhotoViewer({
-  title,
-  imageSize,
-  children,
-}: PropsWithChildren<{ title: string; imageSize: Size }>): ReactNode {
+interface PhotoViewerProps extends PropsWithChildren {
+  title: string;
+  subtitle?: string;
+  imageSize: Size;
+}
+
+function PhotoViewer({ imageSize, children, ...titles }: PhotoViewerProps): ReactNode {
   return (
-    <ViewerFrame title={title} fallbackHref="/uploads">
+    <ViewerFrame {...titles} fallbackHref="/uploads">
       {(slotProps) => (
         <ZoomableView imageSize={imageSize} {...slotProps}>
           {children}
@@ -33,6 +35,7 @@ function PhotoViewer({
 export function UploadPhotoViewer({ uploadId }: { uploadId: string }): ReactNode {
   const { queuedUploads, photoFiles } = useAccount().localData;
   const queuedUpload = useRecord(queuedUploads, uploadId);
+  const [hasError, setHasError] = useState(false);
 
   if (queuedUpload) {
     const { name, photo } = queuedUpload;
@@ -49,9 +52,18 @@ export function UploadPhotoViewer({ uploadId }: { uploadId: string }): ReactNode
   return (
     <UploadLoader id={uploadId} fallbackHref="/uploads">
       {(upload) => (
-        <PhotoViewer title={getUploadName(upload)} imageSize={upload}>
+        <PhotoViewer
+          title={getUploadName(upload)}
+          subtitle={hasError ? 'Photo not loaded. Retrying…' : undefined}
+          imageSize={upload}
+        >
           <ApiImage path={upload.thumbUrl} />
-          <ApiImage path={upload.imageUrl} {...PHOTO_PROPS} />
+          <ApiImage
+            path={upload.imageUrl}
+            onLoad={() => setHasError(false)}
+            onError={() => setHasError(true)}
+            {...PHOTO_PROPS}
+          />
         </PhotoViewer>
       )}
     </UploadLoader>

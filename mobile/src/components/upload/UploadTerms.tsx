@@ -14,7 +14,7 @@ export function UploadTerms(): ReactNode {
         <Text variant="detail" color="muted">
           Your photo will be shared with other drivers.{' '}
           <Text variant="label" color="accent-text">
-            Upload terms
+            Upload&nbsp;terms
           </Text>
         </Text>
       </ScalingPressable>

@@ -1,5 +1,5 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -11,8 +11,6 @@ import type { Point } from '@/lib/map/geometry';
 
 import { useCameraContext } from './useAnimatedCamera';
 
-const ANCHOR_SIZE = 240;
-
 /** Mirrors an image point in a shared value, which a gesture can move without a React render. */
 export function useAnchorPoint({ x, y }: Point): SharedValue<Point> {
   const point = useSharedValue({ x, y });
@@ -20,11 +18,20 @@ export function useAnchorPoint({ x, y }: Point): SharedValue<Point> {
   return point;
 }
 
+interface MapAnchorProps extends PropsWithChildren {
+  point: SharedValue<Point>;
+  /** The width and height of the box in which `children` are centred. */
+  size: number;
+  isInteractive?: boolean;
+}
+
 /** Centres `children` on an image `point` of the enclosing ZoomableView. */
 export function MapAnchor({
   point,
+  size,
+  isInteractive = false,
   children,
-}: PropsWithChildren<{ point: SharedValue<Point> }>): ReactNode {
+}: MapAnchorProps): ReactNode {
   const { layout, values } = useCameraContext();
   const { x, y, scale, rotation } = values;
 
@@ -34,18 +41,15 @@ export function MapAnchor({
     return { transform: [{ translateX: position.x }, { translateY: position.y }] };
   });
 
-  return <Animated.View style={[styles.anchor, positionStyle]}>{children}</Animated.View>;
-}
-
-const styles = StyleSheet.create({
-  anchor: {
+  const boxStyle: ViewStyle = {
     position: 'absolute',
-    left: -ANCHOR_SIZE / 2,
-    top: -ANCHOR_SIZE / 2,
-    width: ANCHOR_SIZE,
-    height: ANCHOR_SIZE,
+    left: -size / 2,
+    top: -size / 2,
+    width: size,
+    height: size,
     alignItems: 'center',
     justifyContent: 'center',
-    pointerEvents: 'box-none',
-  },
-});
+    pointerEvents: isInteractive ? 'auto' : 'none',
+  };
+  return <Animated.View style={[boxStyle, positionStyle]}>{children}</Animated.View>;
+}

@@ -7,6 +7,7 @@ import { MapPager, useActiveMap } from '@/components/map/MapPager';
 import { MapPlaceholder } from '@/components/map/MapPlaceholder';
 import { ScrollScreen } from '@/components/ui';
 import { formatMapPage } from '@/lib/format';
+import { getFocusLongEdge } from '@/lib/map/camera';
 
 import { UnitMarkers } from './UnitMarkers';
 import { UnitPanel } from './UnitPanel';
@@ -47,6 +48,7 @@ export function MapViewer({
 
   const activePageProps = {
     focusPoint: search.activePin,
+    focusLongEdge: search.activePin && getFocusLongEdge(activeMap.map, pins, search.activePin),
     overlay: search.match && <UnitMarkers match={search.match} activeIndex={search.activeIndex} />,
     onZoomChange: setIsZoomed,
   };

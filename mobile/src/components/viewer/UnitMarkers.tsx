@@ -10,12 +10,13 @@ import { PALETTES } from '@/theme/tokens';
 
 import { MapAnchor, useAnchorPoint } from './MapAnchor';
 
+const MARKER_BOX_SIZE = 240;
 // Map images are light in both themes, so markers always use the light palette.
 const LABEL_STYLE = { color: PALETTES.light['on-accent'] };
 
 function ActiveMarker({ label, isGuess }: { label: string; isGuess: boolean }): ReactNode {
   return (
-    <View className="pointer-events-none absolute inset-0 items-center justify-center">
+    <View className="absolute inset-0 items-center justify-center">
       <View testID="unit-marker" className="rounded-full border-[10px] border-light-accent/25">
         <View
           className={clsx(
@@ -44,13 +45,13 @@ function UnitMarker({
 }): ReactNode {
   const anchorPoint = useAnchorPoint(pin);
   return (
-    <MapAnchor point={anchorPoint}>
+    <MapAnchor point={anchorPoint} size={MARKER_BOX_SIZE}>
       {isActive ? (
         <ActiveMarker label={getUnitLabels(match, pin).marker} isGuess={match.kind === 'guess'} />
       ) : (
         <View
           testID="other-unit-marker"
-          className="pointer-events-none h-16 w-16 rounded-full border-[3px] border-light-accent bg-light-accent/10"
+          className="h-16 w-16 rounded-full border-[3px] border-light-accent bg-light-accent/10"
         />
       )}
     </MapAnchor>

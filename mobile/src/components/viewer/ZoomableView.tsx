@@ -41,6 +41,7 @@ export interface ZoomableViewProps extends PropsWithChildren {
   bottomInset?: number;
   /** The camera animates to this image point whenever it changes. */
   focusPoint?: Point;
+  focusLongEdge?: number;
   /** `MapAnchor` elements. They follow the image but are not scaled or rotated. */
   overlay?: ReactNode;
   onZoomChange?: (isZoomed: boolean) => void;
@@ -53,6 +54,7 @@ export function ZoomableView({
   viewport,
   bottomInset,
   focusPoint,
+  focusLongEdge,
   overlay,
   onZoomChange,
   onImageTap,
@@ -113,9 +115,9 @@ export function ZoomableView({
     if (focusX === undefined || focusY === undefined) {
       animateCamera(clampCamera(layout, getCamera()));
     } else {
-      animateCamera(focusCamera(layout, getCamera(), { x: focusX, y: focusY }));
+      animateCamera(focusCamera(layout, getCamera(), { x: focusX, y: focusY }, focusLongEdge));
     }
-  }, [focusX, focusY, layout, getCamera, animateCamera]);
+  }, [focusX, focusY, focusLongEdge, layout, getCamera, animateCamera]);
 
   const transformStyle = useAnimatedStyle(() => ({
     transform: [

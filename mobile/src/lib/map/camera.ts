@@ -3,8 +3,10 @@ import { clampValue, fitSize, rotatePoint, type Point, type Size } from './geome
 const MIN_ZOOM_RANGE = 3;
 /** How far a zoomed image can be panned past its edge, so controls never hide a corner. */
 const MAX_EDGE_MARGIN = 96;
-/** The on-screen length of the long edge after `focusCamera`: neighbouring buildings stay visible. */
-const FOCUS_LONG_EDGE = 1100;
+/** The on-screen length of a focused map's long edge, at which nearby buildings stay visible. */
+const DEFAULT_FOCUS_LONG_EDGE = 900;
+/** The on-screen distance from a focused pin to the next one, so that the ring contains only one. */
+const MIN_FOCUS_PIN_SPACING = 110;
 
 /** The transform of an image that is laid out at the centre of the viewport. */
 export interface Camera {
@@ -144,9 +146,23 @@ function centerCamera(layout: CameraLayout, camera: Camera, imagePoint: Point): 
   return panCamera(layout, camera, { x: center.x - current.x, y: center.y - current.y });
 }
 
-export function focusCamera(layout: CameraLayout, camera: Camera, imagePoint: Point): Camera {
+/** Returns the `focusLongEdge` for `pin`: the denser the `pins` around it, the larger. */
+export function getFocusLongEdge(image: Size, pins: Point[], pin: Point): number {
+  const distances = pins
+    .map(({ x, y }) => Math.hypot((x - pin.x) * image.width, (y - pin.y) * image.height))
+    .filter((distance) => distance > 0);
+  const pixelScale = MIN_FOCUS_PIN_SPACING / Math.min(...distances);
+  return Math.max(DEFAULT_FOCUS_LONG_EDGE, pixelScale * Math.max(image.width, image.height));
+}
+
+export function focusCamera(
+  layout: CameraLayout,
+  camera: Camera,
+  imagePoint: Point,
+  focusLongEdge = DEFAULT_FOCUS_LONG_EDGE,
+): Camera {
   const longEdge = Math.max(layout.content.width, layout.content.height);
-  const scale = clampScale(layout, FOCUS_LONG_EDGE / longEdge, camera.rotation);
+  const scale = clampScale(layout, focusLongEdge / longEdge, camera.rotation);
   return centerCamera(layout, { ...camera, scale }, imagePoint);
 }
 
