@@ -74,6 +74,12 @@ describe('a first import', () => {
     });
   });
 
+  test('reads a phone number that was exported as a float', async () => {
+    await importRows([{ Mobile: '6175550142.0' }]);
+
+    expect(await lookUpResident()).toMatchObject({ phone: '+16175550142' });
+  });
+
   test.each([
     ['0', 0],
     ['2.0', 2],
@@ -91,6 +97,9 @@ describe('a first import', () => {
     [{ 'Unit #': '' }, 'The unit is missing.'],
     [{ Floor: 'top' }, 'The floor must be a whole number from -9 to 200.'],
     [{ 'Gate Code': '412.0' }, 'The gate code was saved as a number'],
+    [{ 'Unit #': '12-Mar' }, 'The unit was saved as a date'],
+    [{ Bldg: '3/12/2026' }, 'The building was saved as a date'],
+    [{ 'Unit #': '2:00 AM' }, 'The unit was saved as a time'],
     [{ 'Property ID': UNKNOWN_PROPERTY_ID }, `No property has the id ${UNKNOWN_PROPERTY_ID}.`],
     [{ Status: 'moved' }, 'Active must be yes or no.'],
   ])('skips only the row with %o', async (overrides, expectedReason) => {

@@ -44,19 +44,29 @@ const activeSchema = z
   })
   .optional();
 
-/** What a tool makes of "0412" once it takes it for a number: "412.0", or "4.12E+02". */
-const REWRITTEN_AS_NUMBER = /^\d+\.(0+|\d+E\+\d+)$/i;
+/** Results of a spreadsheet's automatic type conversion, which cannot be reversed. */
+const CONVERSIONS = [
+  // "0412" becomes "412.0" or "4.12E+02".
+  { typeName: 'number', pattern: /^\d+\.(0+|\d+E\+\d+)$/i },
+  // "3-12" becomes "12-Mar" or "3/12/2026".
+  { typeName: 'date', pattern: /^[\d-]*(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[\d-]*$/ },
+  { typeName: 'date', pattern: /^\d+\/\d+\/\d+$/ },
+  // "2 A" becomes "2:00 AM".
+  { typeName: 'time', pattern: /^\d+:00(:00)? [AP]M$/ },
+];
 
-function refuseRewritten(label: string, text = ''): void {
-  if (REWRITTEN_AS_NUMBER.test(text)) {
-    throw new ApiError(
-      'invalid_input',
-      `${label} was saved as a number, and may have lost digits: export the column as text.`,
-    );
+function assertNotConverted(fieldLabel: string, text = ''): void {
+  for (const { typeName, pattern } of CONVERSIONS) {
+    if (pattern.test(text)) {
+      throw new ApiError(
+        'invalid_input',
+        `${fieldLabel} was saved as a ${typeName} and may have changed: export the column as text.`,
+      );
+    }
   }
 }
 
-/** No message here repeats a cell, since the report must not show a phone or a gate code. */
+/** Error messages never quote a cell, because the report must not show a phone or a gate code. */
 export const RESIDENT_ROWS: RowFormat<keyof typeof COLUMNS, ResidentRow> = {
   columns: COLUMNS,
   keyName: 'ResID',
@@ -64,13 +74,15 @@ export const RESIDENT_ROWS: RowFormat<keyof typeof COLUMNS, ResidentRow> = {
 
   parse(values) {
     const resId = parseInput(resIdSchema, values.resId);
-    refuseRewritten('The unit', values.unitNumber);
-    refuseRewritten('The building', values.buildingNumber);
-    refuseRewritten('The gate code', values.gateCode);
+    assertNotConverted('The unit', values.unitNumber);
+    assertNotConverted('The building', values.buildingNumber);
+    assertNotConverted('The gate code', values.gateCode);
     const profile = parseInput(residentInputSchema, {
       ...values,
       ...tidyAddress(values),
       firstName: values.firstName && tidyName(values.firstName),
+      // A phone number exported as a float keeps all of its digits.
+      phone: values.phone?.replace(/\.0$/, ''),
       unitFloor: values.unitFloor && parseDecimal(values.unitFloor),
       active: parseInput(activeSchema, values.active),
     });

@@ -56,6 +56,17 @@ describe('CSV', () => {
     });
   });
 
+  test('rejects rows that two stray quotes merge into one cell', async () => {
+    const rows = await readCsv('name,code,note\nOak,1,"Big dog\nElm,2,Step is 6"');
+    expect(rows).toEqual({ 2: 'A stray quotation mark merges these lines into one cell.' });
+  });
+
+  test('accepts a multi-line cell with commas in its sentences', async () => {
+    const note = 'Left, right, left,\nthen up, and ring, twice';
+    const rows = await readCsv(`name,code,note\nOak,1,"${note}"`);
+    expect(rows).toEqual({ 2: { name: 'Oak', code: '1', note } });
+  });
+
   test('a chosen title wins over a known one', async () => {
     const rows = await readCsv('name,Alias,code\nA1,Oak,1', { titles: { name: 'alias' } });
     expect(rows).toEqual({ 2: { name: 'Oak', code: '1' } });

@@ -5,7 +5,7 @@ import { ApiError } from '@whichdoor/core/api/errors';
 
 import { readCellText } from './cell-text';
 import { readCsv } from './csv';
-import type { Cell, Grid, Lines } from './grid';
+import type { Cell, Grid, GridRow, Lines } from './grid';
 import { findHeader, type Columns, type Header } from './header';
 import { readWorkbook } from './xlsx';
 
@@ -70,7 +70,17 @@ function isBlank(cell: Cell): boolean {
   return String(cell).trim() === '';
 }
 
-function readValues({ titles, positions }: Header, cells: Cell[]): RowValues<string> {
+/**
+ * Two stray quotes on different lines are valid CSV, but merge the rows between them into one cell.
+ * Such a cell contains a whole row's delimiters, which unlike punctuation have no space after them.
+ */
+function containsMergedRows({ lines, cells }: GridRow, columnCount: number): boolean {
+  if (lines.first === lines.last) return false;
+  return cells.some((cell) => String(cell).split(/[,;\t|](?! )/).length >= columnCount);
+}
+
+function readValues({ titles, positions }: Header, row: GridRow): RowValues<string> {
+  const { cells } = row;
   if (!cells.slice(titles.length).every(isBlank)) {
     throw new ApiError(
       'invalid_input',
@@ -78,17 +88,20 @@ function readValues({ titles, positions }: Header, cells: Cell[]): RowValues<str
     );
   }
   const values: RowValues<string> = {};
-  for (const [field, position] of positions) {
-    values[field] = readCellText(cells[position] ?? '', titles[position] ?? field);
+  for (const [field, columnIndex] of positions) {
+    values[field] = readCellText(cells[columnIndex] ?? '', titles[columnIndex] ?? field);
+  }
+  if (containsMergedRows(row, titles.length)) {
+    throw new ApiError('invalid_input', 'A stray quotation mark merges these lines into one cell.');
   }
   return values;
 }
 
-async function* rowsBelow(header: Header): AsyncGenerator<TableRow<string>> {
+async function* readDataRows(header: Header): AsyncGenerator<TableRow<string>> {
   let rowIndex = 0;
-  for await (const { lines, cells } of header.grid.rows()) {
-    if (rowIndex > header.rowIndex && !cells.every(isBlank)) {
-      yield { lines, read: () => readValues(header, cells) };
+  for await (const row of header.grid.rows()) {
+    if (rowIndex > header.rowIndex && !row.cells.every(isBlank)) {
+      yield { lines: row.lines, read: () => readValues(header, row) };
     }
     rowIndex += 1;
   }
@@ -105,5 +118,5 @@ export async function openTable<Field extends string>(
     throw new ApiError('not_found', `${file} has no sheet named "${sheet}".`);
   }
   const header = findHeader(grids, withChosenTitles(columns, titles));
-  return { header, rows: rowsBelow(header) };
+  return { header, rows: readDataRows(header) };
 }
