@@ -1,21 +1,23 @@
+import { alignQuery, getExtraTokenAfter } from './alignment';
+import { isSameStreet } from './classification';
+import type { SearchDocument } from './document';
 import { DIRECTIONS } from './lexicon';
-import type { Listing } from './listing';
-import { pointsElsewhere } from './place';
-import { isZipShaped, type Query } from './query';
-import { readAs, strayAfter } from './reading';
-import { isSameStreet } from './verdict';
+import { detectLocalityConflict } from './locality';
+import { hasZipFormat, type Query } from './query';
+import { isKeyword } from './tokenizer';
 
-/** Stricter than a full match, for when nobody looks at the result: no typo, nothing half typed. */
-export function isAtAddress(query: Query, listing: Listing): boolean {
-  const finished = query.words.map((word) => ({ ...word, isLast: false }));
-  const reading = readAs({ ...query, words: finished }, listing);
-  const { street, city, leftovers } = reading;
-  if (street?.houseGap !== 0 || !street.isWhole || street.typos > 0 || city?.typos) return false;
+/** Stricter than a full match, for automatic linking: it accepts no typo and no prefix. */
+export function matchesExactAddress(query: Query, document: SearchDocument): boolean {
+  const tokens = query.tokens.map((token) => ({ ...token, isLast: false }));
+  const alignment = alignQuery({ ...query, tokens, keywords: tokens.filter(isKeyword) }, document);
+  const { street, city, unmatchedKeywords } = alignment;
+  if (street?.houseNumberDifference !== 0 || !street.isComplete) return false;
+  if (street.typoCount > 0 || city?.typoCount) return false;
 
-  const hasOtherDirections =
+  const hasDifferentDirections =
     street.hasExtraDirection ||
     street.missingDirections.length > 0 ||
-    DIRECTIONS.has(strayAfter(reading, street)?.text ?? '');
-  if (hasOtherDirections || leftovers.some(isZipShaped)) return false;
-  return isSameStreet(reading, street) && pointsElsewhere(reading, street) === 'no';
+    DIRECTIONS.has(getExtraTokenAfter(alignment, street)?.normalized ?? '');
+  if (hasDifferentDirections || unmatchedKeywords.some(hasZipFormat)) return false;
+  return isSameStreet(alignment, street) && detectLocalityConflict(alignment, street) === 'none';
 }

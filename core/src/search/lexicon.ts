@@ -1,4 +1,4 @@
-export function wordSet(words: string): ReadonlySet<string> {
+export function parseWordSet(words: string): ReadonlySet<string> {
   return new Set(words.trim().split(/\s+/));
 }
 
@@ -28,19 +28,30 @@ const SPELLINGS = `
 
 export const LONG_FORMS: ReadonlyMap<string, string> = new Map(
   SPELLINGS.split(',').flatMap((entry) => {
-    const [longForm = '', ...others] = wordSet(entry);
+    const [longForm = '', ...others] = parseWordSet(entry);
     return others.map((other) => [other, longForm] as const);
   }),
 );
 
-export const DIRECTIONS = wordSet('north south east west northeast northwest southeast southwest');
+export const DIRECTIONS = parseWordSet(
+  'north south east west northeast northwest southeast southwest',
+);
 
-export const STREET_TYPES = wordSet(`
+export const STREET_TYPES = parseWordSet(`
   alley avenue boulevard bypass causeway circle court cove crescent drive expressway freeway
   highway lane loop parkway pike place plaza road square street terrace trail turnpike way`);
 
 export const APARTMENTS = 'apartments';
 
-/** Words that people add to a name or leave out of it without meaning another property. */
-export const FILLERS = wordSet(`
+/** Adding or omitting one of these does not change which property a text refers to. */
+export const STOP_WORDS = parseWordSet(`
   ${APARTMENTS} complex the at of and on in incorporated llc lp ltd phase no number junior usa`);
+
+/** Words so frequent in names and streets that they do not identify a property on their own. */
+export const GENERIC_WORDS: ReadonlySet<string> = new Set([
+  ...DIRECTIONS,
+  ...STREET_TYPES,
+  ...parseWordSet(`
+    center commons community estates garden gardens heights home homes house housing living manor
+    park residence senior tower towers townhomes villa village villas`),
+]);

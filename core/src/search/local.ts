@@ -1,53 +1,35 @@
-import { toListing, type Listing } from './listing';
-import { parseQuery } from './query';
-import { rank, rankByDistance, type Candidate, type Ranked } from './rank';
-import { typoKeysOf } from './typos';
-import { isPlain, keyOf, spellingsOf } from './words';
+import { rankByDistance, type Ranked } from './rank';
+import type { Corrections } from './retrieval/corrections';
+import { MemoryIndex } from './retrieval/memory-index';
+import { StagedSearch } from './retrieval/staged-search';
 import type { Position } from '../api/fields';
 import type { PropertyDetails } from '../api/properties';
 
-const KEY_LETTERS = 4;
-
-function indexKeysOf({ name, street, city, regions, zip }: Listing): string[] {
-  const phrases = [name, street.house ? [street.house] : [], street.core, city, ...regions, zip];
-  const spellings = phrases.flatMap((words) => [...spellingsOf(words), keyOf(words, 'written')]);
-  return [...new Set(spellings)].flatMap((spelling) => [
-    spelling.slice(0, 1),
-    spelling.slice(0, 2),
-    ...typoKeysOf(spelling, KEY_LETTERS),
-  ]);
-}
+/** Bounds the ranking cost of one keystroke. */
+const CANDIDATE_LIMIT = 100;
 
 /**
- * Search over properties held in memory, with the server's parser and ranking. Only those with a
- * word that starts like one in the text are ranked, which keeps a keystroke cheap on a phone.
+ * Returns a function that searches `properties` in memory, with the server's retrieval stages and
+ * ranking. The index is built on the first non-empty query.
  */
 export function createLocalSearch<T extends PropertyDetails>(
   properties: T[],
 ): (text: string, position?: Position) => Ranked<T>[] {
-  let index: Map<string, Candidate<T>[]> | undefined;
+  let index: MemoryIndex<T> | undefined;
 
   return (text, position) => {
     if (!text.trim()) return rankByDistance(properties, position);
-    index ??= buildIndex(properties);
-    const query = parseQuery(text);
-    const keys = spellingsOf(query.words.filter(isPlain)).flatMap((spelling) =>
-      typoKeysOf(spelling, KEY_LETTERS),
-    );
-    const candidates = new Set([...new Set(keys)].flatMap((key) => index?.get(key) ?? []));
-    return rank(query, [...candidates], position);
-  };
-}
-
-function buildIndex<T extends PropertyDetails>(properties: T[]): Map<string, Candidate<T>[]> {
-  const index = new Map<string, Candidate<T>[]>();
-  for (const property of properties) {
-    const candidate = { property, listing: toListing(property) };
-    for (const key of new Set(indexKeysOf(candidate.listing))) {
-      const holders = index.get(key) ?? [];
-      holders.push(candidate);
-      index.set(key, holders);
+    index ??= new MemoryIndex(properties);
+    const search = new StagedSearch<T>(text, position, CANDIDATE_LIMIT);
+    const seenProperties = new Set<T>();
+    let corrections: Corrections | undefined;
+    for (const stage of search.iterateStages()) {
+      if (stage.isFuzzy) corrections ??= index.findCorrections(search.query);
+      for (const candidate of index.findCandidates(search.buildLookup(stage, corrections))) {
+        if (!seenProperties.has(candidate.property)) search.addCandidate(candidate);
+        seenProperties.add(candidate.property);
+      }
     }
-  }
-  return index;
+    return search.getResults();
+  };
 }

@@ -1,8 +1,16 @@
-function valuesOf(words: string, first: number, step = 1): [string, number][] {
-  return words.split(/\s+/).map((word, index) => [word, first + index * step]);
+export interface Numeral {
+  digits: string;
+  /** Only a cardinal can be a house number. */
+  kind: 'cardinal' | 'ordinal' | 'roman';
 }
 
-const TENS = valuesOf('twenty thirty forty fifty sixty seventy eighty ninety', 20, 10);
+type NumberEntry = [word: string, value: number];
+
+function enumerateWords(words: string, firstValue: number, step = 1): NumberEntry[] {
+  return words.split(/\s+/).map((word, index) => [word, firstValue + index * step]);
+}
+
+const TENS = enumerateWords('twenty thirty forty fifty sixty seventy eighty ninety', 20, 10);
 const SMALL_CARDINALS = `zero one two three four five six seven eight nine ten eleven twelve
   thirteen fourteen fifteen sixteen seventeen eighteen nineteen`;
 const SMALL_ORDINALS = `first second third fourth fifth sixth seventh eighth ninth tenth eleventh
@@ -10,59 +18,61 @@ const SMALL_ORDINALS = `first second third fourth fifth sixth seventh eighth nin
 const ORDINAL_TENS =
   'twentieth thirtieth fortieth fiftieth sixtieth seventieth eightieth ninetieth';
 
-const CARDINALS = new Map([...valuesOf(SMALL_CARDINALS, 0), ...TENS]);
-const ORDINALS = new Map([...valuesOf(SMALL_ORDINALS, 1), ...valuesOf(ORDINAL_TENS, 20, 10)]);
-const MULTIPLIERS = new Map(valuesOf('hundred thousand', 100, 900));
-const ROMAN_NUMERALS = new Map(valuesOf('i ii iii iv v vi vii viii ix x xi xii', 1));
+const CARDINALS = new Map([...enumerateWords(SMALL_CARDINALS, 0), ...TENS]);
+const ORDINALS = new Map([
+  ...enumerateWords(SMALL_ORDINALS, 1),
+  ...enumerateWords(ORDINAL_TENS, 20, 10),
+]);
+const MULTIPLIERS = new Map(Object.entries({ hundred: 100, thousand: 1000 }));
+const ROMAN_NUMERALS = new Map(enumerateWords('i ii iii iv v vi vii viii ix x xi xii', 1));
 
-function anyOf(values: Iterable<[string, number]>): string {
-  return `(?:${Array.from(values, ([word]) => word).join('|')})\\b`;
+function buildAlternation(entries: Iterable<NumberEntry>): string {
+  return `(?:${Array.from(entries, ([word]) => word).join('|')})\\b`;
 }
 
-const SPOKEN_ORDINAL = `(?:${anyOf(TENS)}[ -])?${anyOf(ORDINALS)}`;
-const NEXT_CARDINAL = `(?:oh? |(?<=hundred )and )?(?!${SPOKEN_ORDINAL})${anyOf(CARDINALS)}`;
-const SPOKEN_CARDINAL = `${anyOf(CARDINALS)}(?:[ -](?:${NEXT_CARDINAL}|${anyOf(MULTIPLIERS)}))*`;
+const CARDINAL_WORD = buildAlternation(CARDINALS);
+const ORDINAL = `(?:${buildAlternation(TENS)}[ -])?${buildAlternation(ORDINALS)}`;
+// Requires a direction, because "two hundred first avenue" is 200 1st Ave.
+const ORDINAL_HUNDREDS = '(?<=(?:north|south|east|west) )(?:one|two) hundred (?:and )?';
+const CONNECTOR = '(?:[ -]|(?<=thousand), )(?:oh? |(?<=hundred )and )?';
+const CONTINUATION = `(?:(?!${ORDINAL})${CARDINAL_WORD}|${buildAlternation(MULTIPLIERS)})`;
+const CARDINAL = `${CARDINAL_WORD}(?:${CONNECTOR}${CONTINUATION})*`;
 
-/** A pattern for one number in words, such as "twenty first" or "four oh five". */
-export const SPOKEN_NUMBER = `${SPOKEN_ORDINAL}|${SPOKEN_CARDINAL}`;
+/** Matches one number in words, such as "twenty first" or "four oh five". */
+export const SPOKEN_NUMBER = `(?:${ORDINAL_HUNDREDS})?${ORDINAL}|${CARDINAL}`;
 
-/** Parts add up where there is room ("twenty one"), and else line up ("eleven seventy"). */
-function spokenDigits(parts: string[]): string {
+/** A word is added if it fits in the trailing zeros ("twenty one"), else appended ("ten sixty"). */
+function convertWordsToDigits(words: string[]): string {
   let digits = '';
   let group: number | undefined;
-  let room = 0;
-  for (const part of parts.filter((word) => word !== 'and')) {
-    const multiplier = MULTIPLIERS.get(part);
-    const value = CARDINALS.get(part) ?? ORDINALS.get(part) ?? 0;
+  let addendLimit = 0;
+  for (const word of words) {
+    if (word === 'and') continue;
+    const multiplier = MULTIPLIERS.get(word);
+    const value = CARDINALS.get(word) ?? ORDINALS.get(word) ?? 0;
     if (group !== undefined && multiplier) {
       group += (group % 1000) * (multiplier - 1);
-    } else if (group !== undefined && value > 0 && value < room) {
+    } else if (group !== undefined && value > 0 && value < addendLimit) {
       group += value;
     } else {
       digits += group ?? '';
       group = value;
     }
-    room = multiplier ?? (value >= 20 ? 10 : 0);
+    addendLimit = multiplier ?? (value >= 20 ? 10 : 0);
   }
   return digits + group;
 }
 
-export interface Numeral {
-  digits: string;
-  /** Only a cardinal can be a house number. */
-  kind: 'cardinal' | 'ordinal' | 'roman';
-}
+/** Parses "21", "21b", "120-55", "21st", "twenty first" or "iv". */
+export function parseNumeral(text: string): Numeral | undefined {
+  if (/^\d+(st|nd|rd|th)$/.test(text)) return { digits: text.slice(0, -2), kind: 'ordinal' };
+  if (/^\d/.test(text)) return { digits: text.replace(/^0+(?=\d)|-/g, ''), kind: 'cardinal' };
 
-/** Reads "21", "21b", "120-55", "21st", "twenty first" or "iv". */
-export function readNumeral(written: string): Numeral | undefined {
-  if (/^\d+(st|nd|rd|th)$/.test(written)) return { digits: written.slice(0, -2), kind: 'ordinal' };
-  if (/^\d/.test(written)) return { digits: written.replace(/^0+\B|-/g, ''), kind: 'cardinal' };
-
-  const roman = ROMAN_NUMERALS.get(written);
+  const roman = ROMAN_NUMERALS.get(text);
   if (roman) return { digits: String(roman), kind: 'roman' };
 
-  const parts = written.split(/[ -]/);
-  const isOrdinal = parts.some((part) => ORDINALS.has(part));
-  if (!isOrdinal && !parts.some((part) => CARDINALS.has(part))) return undefined;
-  return { digits: spokenDigits(parts), kind: isOrdinal ? 'ordinal' : 'cardinal' };
+  const words = text.split(/[ ,-]+/);
+  const isOrdinal = words.some((word) => ORDINALS.has(word));
+  if (!isOrdinal && !words.some((word) => CARDINALS.has(word))) return undefined;
+  return { digits: convertWordsToDigits(words), kind: isOrdinal ? 'ordinal' : 'cardinal' };
 }

@@ -1,49 +1,81 @@
-import { isChatter } from './chatter';
-import { APARTMENTS, STREET_TYPES } from './lexicon';
-import { isPlain, toWords, type Word } from './words';
+import { APARTMENTS, GENERIC_WORDS, STREET_TYPES } from './lexicon';
+import { isNoiseToken } from './noise-words';
+import { isKeyword, tokenizeText, type Token } from './tokenizer';
 
-export interface AskedWord extends Word {
-  isChatter: boolean;
-  /** The text ends with it, so it may be half typed. */
+export interface QueryToken extends Token {
+  isNoise: boolean;
+  /** The last token may be incomplete, so it also matches as a prefix. */
   isLast: boolean;
 }
 
 export interface Query {
-  words: AskedWord[];
-  /** The index of the house number, when the text holds something shaped like a street address. */
-  addressStart: number | undefined;
+  tokens: QueryToken[];
+  keywords: QueryToken[];
+  /** The index of the house number, if the text has the form of a street address. */
+  addressIndex: number | undefined;
 }
 
-const MAX_STREET_WORDS = 6;
+const MAX_STREET_TOKENS = 6;
+const TOKEN_WEIGHTS = { optional: 0.03, noise: 0.6, generic: 0.7, distinctive: 1 };
 
-function startsAddress(word: Word, index: number, words: Word[]): boolean {
-  if (word.numeral !== 'cardinal' || !isPlain(word)) return false;
-  const following = words.slice(index + 1, index + 1 + MAX_STREET_WORDS);
-  const typeAt = following.findIndex((next, offset) => offset > 0 && STREET_TYPES.has(next.text));
-  return typeAt > 0 && !following.slice(0, typeAt + 1).some((next) => next.opensClause);
+function startsAddress(token: Token, index: number, tokens: Token[]): boolean {
+  if (token.numeralKind !== 'cardinal' || !isKeyword(token)) return false;
+  const following = tokens.slice(index + 1, index + 1 + MAX_STREET_TOKENS);
+  const typeIndex = following.findIndex(
+    (next, offset) => offset > 0 && STREET_TYPES.has(next.normalized),
+  );
+  return typeIndex > 0 && !following.slice(0, typeIndex + 1).some((next) => next.startsClause);
 }
 
-/** "oak ridge apa" is on its way to a filler, and a lone "the" may be on its way to "Theodore". */
-function roleOfLast(last: Word, words: Word[]): Word['role'] {
-  if (!words.slice(0, -1).some(isPlain)) return last.role === 'unit' ? 'unit' : 'plain';
-  return last.written.length > 1 && APARTMENTS.startsWith(last.written) ? 'filler' : last.role;
+/** "oak ridge apa" ends in a prefix of a stop word, and "the" alone is a prefix of "Theodore". */
+function getLastTokenRole(last: Token, tokens: Token[]): Token['role'] {
+  if (!tokens.slice(0, -1).some(isKeyword)) return last.role === 'unit' ? 'unit' : 'keyword';
+  return last.raw.length > 1 && APARTMENTS.startsWith(last.raw) ? 'stopWord' : last.role;
+}
+
+function toQueryToken(token: Token, index: number, tokens: Token[]): QueryToken {
+  const { raw, startsClause } = token;
+  const isLast = index === tokens.length - 1;
+  // A query of just "w" or "vi" is the start of a word, not "west" or the number 6.
+  const isShortPrefix = tokens.length === 1 && /^[a-z]{1,2}$/.test(raw);
+  return {
+    normalized: isShortPrefix ? raw : token.normalized,
+    raw,
+    role: isLast ? getLastTokenRole(token, tokens) : token.role,
+    numeralKind: isShortPrefix ? undefined : token.numeralKind,
+    startsClause,
+    isNoise: isNoiseToken(token, index, tokens),
+    isLast,
+  };
 }
 
 export function parseQuery(text: string): Query {
-  const words = toWords(text).map((word, index, all) => {
-    const isLast = index === all.length - 1;
-    const role = isLast ? roleOfLast(word, all) : word.role;
-    return { ...word, role, isLast, isChatter: isChatter(word, index, all) };
-  });
-  const addressStart = words.findIndex(startsAddress);
-  return { words, addressStart: addressStart < 0 ? undefined : addressStart };
+  const tokens = tokenizeText(text).map(toQueryToken);
+  const addressIndex = tokens.findIndex(startsAddress);
+  return {
+    tokens,
+    keywords: tokens.filter(isKeyword),
+    addressIndex: addressIndex < 0 ? undefined : addressIndex,
+  };
 }
 
-/** Whether the word helps to say which property is meant. */
-export function isTelling(word: AskedWord): boolean {
-  return isPlain(word) && !word.isChatter;
+/** Whether `token` helps to identify a property. */
+export function isSignificant(token: QueryToken): boolean {
+  return isKeyword(token) && !token.isNoise;
 }
 
-export function isZipShaped(word: Word | undefined): boolean {
-  return word !== undefined && /^\d{5}$/.test(word.written);
+export function isGeneric(token: Token): boolean {
+  return !isKeyword(token) || GENERIC_WORDS.has(token.normalized);
+}
+
+/** Returns the score of an exact match of `token`: a coarse inverse document frequency. */
+export function getTokenWeight(token: QueryToken): number {
+  if (!isKeyword(token)) return TOKEN_WEIGHTS.optional;
+  // A final "a" or "to" may be the prefix of a distinctive word.
+  if (token.isNoise && !token.isLast) return TOKEN_WEIGHTS.noise;
+  return isGeneric(token) ? TOKEN_WEIGHTS.generic : TOKEN_WEIGHTS.distinctive;
+}
+
+export function hasZipFormat(token: Token): boolean {
+  return /^\d{5}$/.test(token.raw);
 }

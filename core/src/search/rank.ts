@@ -1,7 +1,8 @@
-import type { Listing } from './listing';
-import { isTelling, type Query } from './query';
-import { readAs, type Reading } from './reading';
-import { judge, type Verdict } from './verdict';
+import { alignQuery, countExtraTokens, type Alignment } from './alignment';
+import { classifyMatch, type MatchClass } from './classification';
+import type { SearchDocument } from './document';
+import { matchesLocality } from './locality';
+import { isSignificant, type Query } from './query';
 import type { Position } from '../api/fields';
 import type { PropertyDetails } from '../api/properties';
 import type { SearchResult } from '../api/search';
@@ -9,77 +10,113 @@ import { distanceMeters } from '../geo';
 
 export type Ranked<T> = T & Pick<SearchResult, 'match' | 'distanceMeters'>;
 
-type Rankable = PropertyDetails & { hasMap?: boolean };
+export type Rankable = PropertyDetails & { hasMap?: boolean };
 
 export interface Candidate<T> {
   property: T;
-  listing: Listing;
+  document: SearchDocument;
 }
 
-interface Assessment<T> {
+export interface ScoredCandidate<T = Rankable> {
   property: T;
-  reading: Reading;
-  verdict: Verdict;
-  meters: number | null;
+  alignment: Alignment;
+  matchClass: MatchClass;
+  distanceMeters: number | null;
   score: number;
 }
 
+export type MatchPartition<T = Rankable> = Record<SearchResult['match'], ScoredCandidate<T>[]>;
+
 const NEAR_DRIVER_METERS = 15_000;
+/** Beyond this distance, an exact match can lose to a nearby match with a typo. */
+const LOCAL_METERS = 80_000;
 const MAP_BONUS = 0.002;
 
-/** A tie-breaker across a town, and more than a typo from about 100 km on. */
-function distancePenalty(meters: number): number {
+/** Only breaks ties within a city, and exceeds the cost of a typo from about 100 km. */
+function getDistancePenalty(meters: number): number {
   const km = meters / 1000;
   return 0.02 * Math.log1p(km) + (0.3 * km ** 2) / (km ** 2 + 60 ** 2);
 }
 
-function assess<T extends Rankable>(
+export function scoreCandidate<T extends Rankable>(
   query: Query,
-  { property, listing }: Candidate<T>,
+  { property, document }: Candidate<T>,
   position: Position | undefined,
-): Assessment<T> {
-  const reading = readAs(query, listing);
+): ScoredCandidate<T> {
+  const alignment = alignQuery(query, document);
   const meters = position ? distanceMeters(position, property) : null;
-  const verdict = judge(reading, meters !== null && meters < NEAR_DRIVER_METERS);
-  const score = reading.points - distancePenalty(meters ?? 0) + (property.hasMap ? MAP_BONUS : 0);
-  return { property, reading, verdict, meters, score };
+  const matchClass = classifyMatch(alignment, meters !== null && meters < NEAR_DRIVER_METERS);
+  const score =
+    alignment.score - getDistancePenalty(meters ?? 0) + (property.hasMap ? MAP_BONUS : 0);
+  return { property, alignment, matchClass, distanceMeters: meters, score };
 }
 
-/** What would be a full match on its own is only close beside a better reading of the text. */
-function isOutdone<T>({ reading }: Assessment<T>, leader: Assessment<T>): boolean {
-  // The same address in a far town loses to the street being right here.
-  if (leader.verdict === 'neighbor') return true;
-  const unexplained = ({ leftovers }: Reading): number => leftovers.filter(isTelling).length;
-  return reading.typos > leader.reading.typos || unexplained(reading) > unexplained(leader.reading);
+function compareCandidates(a: ScoredCandidate, b: ScoredCandidate): number {
+  return (
+    b.score - a.score ||
+    a.property.name.length - b.property.name.length ||
+    a.property.lat - b.property.lat
+  );
 }
 
-function byScore<T extends Rankable>(a: Assessment<T>, b: Assessment<T>): number {
-  return b.score - a.score || a.property.name.length - b.property.name.length;
+/** False if the candidate is far from the driver and the query does not name its locality. */
+export function isLocal(candidate: ScoredCandidate): boolean {
+  return (candidate.distanceMeters ?? 0) < LOCAL_METERS || matchesLocality(candidate.alignment);
 }
 
-/** Full matches, then close ones, the best first. Candidates that don't fit are dropped. */
-export function rank<T extends Rankable>(
-  query: Query,
-  candidates: Candidate<T>[],
-  position?: Position,
-): Ranked<T>[] {
-  const assessments = candidates
-    .map((candidate) => assess(query, candidate, position))
-    .filter(({ verdict }) => verdict !== 'none')
-    .sort(byScore);
-  const leader = assessments.find(({ verdict }) => verdict !== 'close');
-  const results = assessments.map((assessment): Ranked<T> => {
-    const isFull = leader && assessment.verdict === 'full' && !isOutdone(assessment, leader);
-    const match = isFull ? 'full' : 'close';
-    return { ...assessment.property, match, distanceMeters: assessment.meters };
-  });
-  return [
-    ...results.filter(({ match }) => match === 'full'),
-    ...results.filter(({ match }) => match === 'close'),
-  ];
+/** Whether `first` matches every significant token that `second` does, and at least one more. */
+function matchesSuperset(first: Alignment, second: Alignment): boolean {
+  const extraTokens = first.unmatchedKeywords.filter(isSignificant);
+  return (
+    extraTokens.length < countExtraTokens(second) &&
+    extraTokens.every((token) => second.unmatchedKeywords.includes(token))
+  );
 }
 
-/** The results for no text: the nearest first, or as they come when there is no position. */
+/** Whether `better`, which has the higher score, demotes `candidate` to a close match. */
+function supersedes(better: ScoredCandidate, candidate: ScoredCandidate): boolean {
+  const { alignment } = candidate;
+  if (better.matchClass === 'full') {
+    const hasMoreExtraTokens = countExtraTokens(alignment) > countExtraTokens(better.alignment);
+    return hasMoreExtraTokens || alignment.typoCount > better.alignment.typoCount;
+  }
+  // The driver's own street with another house number is likelier than a distant exact address.
+  if (better.matchClass === 'nearbyAddress' && !isLocal(candidate)) return true;
+  const isExactAddress = alignment.street?.houseNumberDifference === 0;
+  return !isExactAddress && matchesSuperset(better.alignment, alignment);
+}
+
+/** Splits `candidates` into full and close matches, each by descending score. Drops non-matches. */
+export function partitionMatches<T extends Rankable>(
+  candidates: ScoredCandidate<T>[],
+): MatchPartition<T> {
+  const sorted = candidates
+    .filter(({ matchClass }) => matchClass !== 'none')
+    .sort(compareCandidates);
+  const full: ScoredCandidate<T>[] = [];
+  const close: ScoredCandidate<T>[] = [];
+  for (const candidate of sorted) {
+    const competitors = full.length > 0 ? full.slice(0, 1) : close;
+    const isFull =
+      candidate.matchClass === 'full' &&
+      !competitors.some((better) => supersedes(better, candidate));
+    (isFull ? full : close).push(candidate);
+  }
+  return { full, close };
+}
+
+export function rankCandidates<T extends Rankable>(candidates: ScoredCandidate<T>[]): Ranked<T>[] {
+  const matches = partitionMatches(candidates);
+  return (['full', 'close'] as const).flatMap((match) =>
+    matches[match].map((candidate) => ({
+      ...candidate.property,
+      match,
+      distanceMeters: candidate.distanceMeters,
+    })),
+  );
+}
+
+/** Ranks an empty query: by ascending distance, or in input order if `position` is undefined. */
 export function rankByDistance<T extends Position>(
   properties: T[],
   position?: Position,

@@ -1,5 +1,5 @@
 import type { PropertyChanges, PropertyDetails } from '@whichdoor/core/api/properties';
-import { keyOf, toWords, type Word } from '@whichdoor/core/search/words';
+import { joinTokens, tokenizeText, type Token } from '@whichdoor/core/search/tokenizer';
 import { eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/database';
@@ -13,16 +13,15 @@ export interface AddedProperty {
   importKey: string;
 }
 
-function normalize(text: string, ignored: Word['role']): string {
-  const words = toWords(text).filter((word) => word.role !== ignored);
-  return words.map((word) => word.text).join(' ') || text.toLowerCase();
+function normalizeField(text: string, ignoredRole: Token['role']): string {
+  const tokens = tokenizeText(text).filter(({ role }) => role !== ignoredRole);
+  return tokens.map(({ normalized }) => normalized).join(' ') || text.toLowerCase();
 }
 
-/** The same for every way of writing one name, street and ZIP. */
+/** Returns a key that is equal for all spellings of one name, street and ZIP. */
 export function importKeyOf({ name, street, postalCode }: PropertyDetails): string {
-  return [normalize(name, 'filler'), normalize(street, 'unit'), keyOf(toWords(postalCode))].join(
-    '|',
-  );
+  const zip = joinTokens(tokenizeText(postalCode));
+  return [normalizeField(name, 'stopWord'), normalizeField(street, 'unit'), zip].join('|');
 }
 
 /** Writers take turns, since two that add the same keys or words could deadlock. */

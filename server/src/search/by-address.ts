@@ -1,48 +1,55 @@
-import { isAtAddress } from '@whichdoor/core/search/exact-address';
-import { toListing } from '@whichdoor/core/search/listing';
+import { createDocument } from '@whichdoor/core/search/document';
+import { matchesExactAddress } from '@whichdoor/core/search/exact-address';
 import { parseQuery, type Query } from '@whichdoor/core/search/query';
-import { isPlain } from '@whichdoor/core/search/words';
+import { buildAddressFilter, isSatisfiable } from '@whichdoor/core/search/retrieval/filters';
 import { eq, sql } from 'drizzle-orm';
 
-import { FOUND_COLUMNS } from './candidates';
-import { hasAddress } from './conditions';
-import { term } from './terms';
+import { CANDIDATE_COLUMNS } from './candidates';
+import { toTsquery } from './text-search';
 import type { Database } from '../db/database';
 import { properties } from '../db/schema/properties';
 import { searchEntries } from '../db/schema/search';
 
-export interface Address {
-  /** May hold a whole address, unit and all. */
+interface Address {
+  /** May contain a complete address, including the unit. */
   street: string;
   city?: string;
   region?: string;
   postalCode?: string;
 }
 
-function toQuery({ street, city, region, postalCode }: Address): Query {
+function parseAddress({ street, city, region, postalCode }: Address): Query {
   return parseQuery([street, city, region, postalCode].filter(Boolean).join(', '));
 }
 
-/** For each address, the id of the active property there if exactly one fits, and else null. */
+function toAddressTsquery({ keywords }: Query): string | null {
+  const filter = buildAddressFilter(keywords);
+  return isSatisfiable(filter) ? toTsquery(filter) : null;
+}
+
+/** For each address, returns the id of the only active property there, or null for none or many. */
 export async function findOnlyPropertyAt(
   db: Database,
   addresses: Address[],
 ): Promise<(string | null)[]> {
-  const searches = addresses.map((address) => ({ query: toQuery(address), ids: [] as string[] }));
-  const probes = searches.map(({ query }) => hasAddress(query.words.filter(isPlain), term.house));
-  // The subquery keeps the planner on the index, however many addresses there are.
-  const found = sql`(
-    select turn, unnest(array(select property_id from ${searchEntries} where terms @@ probe)) as id
-    from unnest(${sql.param(probes)}::tsquery[]) with ordinality as probes (probe, turn)
-  ) as found`;
+  const queries = addresses.map(parseAddress);
+  // The subquery forces an index scan for any number of addresses.
+  const matches = sql`(
+    select ordinal, unnest(array(select property_id from ${searchEntries} where terms @@ filter)) as id
+    from unnest(${sql.param(queries.map(toAddressTsquery))}::tsquery[])
+      with ordinality as filters (filter, ordinal)
+  ) as matches`;
   const rows = await db
-    .select({ turn: sql`found.turn`.mapWith(Number), property: FOUND_COLUMNS })
-    .from(found)
-    .innerJoin(properties, eq(properties.id, sql`found.id`));
+    .select({ queryIndex: sql`matches.ordinal - 1`.mapWith(Number), property: CANDIDATE_COLUMNS })
+    .from(matches)
+    .innerJoin(properties, eq(properties.id, sql`matches.id`));
 
-  for (const { turn, property } of rows) {
-    const search = searches[turn - 1];
-    if (search && isAtAddress(search.query, toListing(property))) search.ids.push(property.id);
+  const idsByQuery = queries.map((): string[] => []);
+  for (const { queryIndex, property } of rows) {
+    const query = queries[queryIndex];
+    if (query && matchesExactAddress(query, createDocument(property))) {
+      idsByQuery[queryIndex]?.push(property.id);
+    }
   }
-  return searches.map(({ ids: [id, another] }) => (id && !another ? id : null));
+  return idsByQuery.map(([id, secondId]) => (id && !secondId ? id : null));
 }

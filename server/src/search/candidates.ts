@@ -1,79 +1,92 @@
 import type { Position } from '@whichdoor/core/api/fields';
 import type { PropertyDetails } from '@whichdoor/core/api/properties';
+import type { IndexLookup } from '@whichdoor/core/search/retrieval/staged-search';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 
-import { spotOf } from './grid';
-import { NOTHING, type Condition } from './text-search';
+import { toMercatorPoint } from './mercator';
+import { toTsquery } from './text-search';
 import type { Database } from '../db/database';
+import { preparedOnce } from '../db/prepared';
 import { properties, propertyMaps } from '../db/schema/properties';
 import { searchEntries } from '../db/schema/search';
 
-export type Found = PropertyDetails & { id: string; hasMap: boolean };
+export type CandidateRow = PropertyDetails & { id: string; hasMap: boolean };
 
-export interface Limits {
-  each: number;
-  total: number;
-}
-
-/** Of a probe's matches, this many are read to pick the nearest. */
-const ROWS_TO_SORT = 500;
+/** Bounds the rows that one filter reads in order to pick the nearest. */
+const MAX_SCANNED_ROWS = 1000;
 
 const { id, name, street, city, region, postalCode, lat, lng } = properties;
 const hasMap = sql<boolean>`exists (
   select from ${propertyMaps} as map where map.property_id = ${properties}.id and map.is_current
 )`;
-export const FOUND_COLUMNS = { id, name, street, city, region, postalCode, lat, lng, hasMap };
+export const CANDIDATE_COLUMNS = { id, name, street, city, region, postalCode, lat, lng, hasMap };
 
-function byDistanceFrom(position: Position): SQL {
-  return sql`spot <-> ${spotOf(position)}::point`;
-}
+const DISTANCE = sql`spot <-> ${sql.placeholder('point')}::point`;
 
-/**
- * Tries the probes in order, in one statement. PostgreSQL makes rows on demand, so it never runs
- * the probes that come after the total is reached.
- */
-export async function probeIndex(
-  db: Database,
-  conditions: Condition[],
-  { each, total }: Limits,
-  position?: Position,
-): Promise<Found[]> {
-  const probes = [...new Set(conditions)].filter((condition) => condition !== NOTHING);
-  const unseen = sql`
-    select property_id, spot from ${searchEntries}
-    where terms @@ probes[turn] and not terms @@ any (probes[:turn - 1])`;
-  const preferred = position
-    ? sql`select * from (${unseen} limit ${ROWS_TO_SORT}) as unseen order by ${byDistanceFrom(position)}`
-    : unseen;
+/** The executor is lazy, so it skips the filters that remain once `totalLimit` is reached. */
+function buildLookupCondition(ordering: SQL = sql.empty()): SQL {
   const ids = sql`
     select property_id
-    from cast(${sql.param(probes)} as tsquery[]) as probes,
-      generate_subscripts(probes, 1) as turn,
-      lateral (${preferred} limit ${each}) as found
-    limit ${total}`;
-  return db
-    .select(FOUND_COLUMNS)
+    from cast(${sql.placeholder('filters')} as tsquery[]) as filters,
+      generate_subscripts(filters, 1) as filter_index,
+      lateral (
+        select property_id
+        from (
+          select * from ${searchEntries} where terms @@ filters[filter_index]
+          limit ${sql.raw(String(MAX_SCANNED_ROWS))}
+        ) as scanned
+        where not terms @@ any (filters[:filter_index - 1])
+        ${ordering}
+        limit ${sql.placeholder('filterLimit')}
+      ) as matches
+    limit ${sql.placeholder('totalLimit')}`;
+  return sql`${id} = any (array(${ids}))`;
+}
+
+const getUnorderedLookupQuery = preparedOnce((db) =>
+  db
+    .select(CANDIDATE_COLUMNS)
     .from(properties)
-    .where(sql`${id} = any (array(${ids}))`)
-    .orderBy(id);
+    .where(buildLookupCondition())
+    .prepare('search_lookup'),
+);
+
+const getNearestLookupQuery = preparedOnce((db) =>
+  db
+    .select(CANDIDATE_COLUMNS)
+    .from(properties)
+    .where(buildLookupCondition(sql`order by ${DISTANCE}`))
+    .prepare('search_lookup_nearest'),
+);
+
+export async function findCandidates(
+  db: Database,
+  { filters, position, ...limits }: IndexLookup,
+): Promise<CandidateRow[]> {
+  if (filters.length === 0) return [];
+  const values = { filters: filters.map(toTsquery), ...limits };
+  return position
+    ? getNearestLookupQuery(db).execute({ ...values, point: toMercatorPoint(position) })
+    : getUnorderedLookupQuery(db).execute(values);
 }
 
 export async function findNearest(
   db: Database,
   position: Position,
   count: number,
-): Promise<Found[]> {
+): Promise<CandidateRow[]> {
   return db
-    .select(FOUND_COLUMNS)
+    .select(CANDIDATE_COLUMNS)
     .from(searchEntries)
     .innerJoin(properties, eq(id, searchEntries.propertyId))
-    .orderBy(byDistanceFrom(position))
-    .limit(count);
+    .orderBy(DISTANCE)
+    .limit(count)
+    .execute({ point: toMercatorPoint(position) });
 }
 
-export async function findNewlyMapped(db: Database, count: number): Promise<Found[]> {
+export async function findNewlyMapped(db: Database, count: number): Promise<CandidateRow[]> {
   return db
-    .select(FOUND_COLUMNS)
+    .select(CANDIDATE_COLUMNS)
     .from(propertyMaps)
     .innerJoin(properties, eq(id, propertyMaps.propertyId))
     .where(and(propertyMaps.isCurrent, eq(properties.status, 'active')))

@@ -1,10 +1,10 @@
 import type { PropertyDetails } from '@whichdoor/core/api/properties';
-import { toListing } from '@whichdoor/core/search/listing';
+import { createDocument } from '@whichdoor/core/search/document';
+import { getIndexTerms, getVocabularyWords } from '@whichdoor/core/search/retrieval/terms';
 import { eq, sql } from 'drizzle-orm';
 
-import { spotOf } from './grid';
-import { termsOf, vocabularyOf } from './terms';
-import { toVector } from './text-search';
+import { toMercatorPoint } from './mercator';
+import { toTsvector } from './text-search';
 import { addToVocabulary } from './vocabulary';
 import type { Database } from '../db/database';
 import { searchEntries } from '../db/schema/search';
@@ -14,21 +14,23 @@ export async function addToIndex(
   batch: (PropertyDetails & { id: string })[],
 ): Promise<void> {
   if (batch.length === 0) return;
-  const listed = batch.map((property) => ({ property, listing: toListing(property) }));
+  const entries = batch.map((property) => ({ property, document: createDocument(property) }));
   const ids = batch.map(({ id }) => id);
-  const terms = listed.map(({ property, listing }) => toVector(termsOf(listing, property)));
+  const terms = entries.map(({ property, document }) =>
+    toTsvector(getIndexTerms(document, property)),
+  );
   await transaction.insert(searchEntries).select(
     sql`select * from unnest(
       ${sql.param(ids)}::uuid[],
-      ${sql.param(batch.map(spotOf))}::point[],
+      ${sql.param(batch.map(toMercatorPoint))}::point[],
       ${sql.param(terms)}::tsvector[]
     )`,
   );
-  // GIN's pending list makes a bulk insert quick, but every search would have to read through it.
+  // GIN's pending list speeds up a bulk insert, but every search scans it until it is merged.
   await transaction.execute(sql`select gin_clean_pending_list('search_entries_terms_index')`);
   await addToVocabulary(
     transaction,
-    listed.flatMap(({ listing }) => vocabularyOf(listing)),
+    entries.flatMap(({ document }) => getVocabularyWords(document)),
   );
 }
 

@@ -1,48 +1,30 @@
 import type { Position } from '@whichdoor/core/api/fields';
-import { toListing } from '@whichdoor/core/search/listing';
-import { isTelling, parseQuery } from '@whichdoor/core/search/query';
-import { rank, type Candidate, type Ranked } from '@whichdoor/core/search/rank';
-import { isPlain } from '@whichdoor/core/search/words';
+import { createDocument } from '@whichdoor/core/search/document';
+import type { Ranked } from '@whichdoor/core/search/rank';
+import type { Corrections } from '@whichdoor/core/search/retrieval/corrections';
+import { StagedSearch } from '@whichdoor/core/search/retrieval/staged-search';
 
-import { probeIndex, type Found, type Limits } from './candidates';
-import { lenientProbes, literalProbes, partialProbes } from './probes';
-import type { Condition } from './text-search';
+import { findCandidates, type CandidateRow } from './candidates';
 import { findCorrections } from './vocabulary';
 import type { Database } from '../db/database';
 
-/** Beyond this, a full match may yet lose to a nearby one with a typo. */
-const SETTLED_WITHIN_METERS = 80_000;
-
-function isSettled([best]: Ranked<Found>[]): boolean {
-  return best?.match === 'full' && (best.distanceMeters ?? 0) < SETTLED_WITHIN_METERS;
-}
-
-/** Gathers about `depth` candidates in widening passes, and stops at the first good one. */
+/** Runs a text search against the PostgreSQL index. */
 export async function findMatches(
   db: Database,
   text: string,
-  depth: number,
+  candidateLimit: number,
   position?: Position,
-): Promise<Ranked<Found>[]> {
-  const query = parseQuery(text);
-  const words = query.words.filter(isPlain);
-  if (words.length === 0) return [];
-
-  const candidates = new Map<string, Candidate<Found>>();
-  async function widen(probes: Condition[], limits: Limits): Promise<Ranked<Found>[]> {
-    for (const property of await probeIndex(db, probes, limits, position)) {
-      candidates.set(property.id, { property, listing: toListing(property) });
+): Promise<Ranked<CandidateRow>[]> {
+  const search = new StagedSearch<CandidateRow>(text, position, candidateLimit);
+  const seenIds = new Set<string>();
+  let corrections: Corrections | undefined;
+  for (const stage of search.iterateStages()) {
+    if (stage.isFuzzy) corrections ??= await findCorrections(db, search.query);
+    const rows = await findCandidates(db, search.buildLookup(stage, corrections));
+    for (const property of rows.filter(({ id }) => !seenIds.has(id))) {
+      seenIds.add(property.id);
+      search.addCandidate({ property, document: createDocument(property) });
     }
-    return rank(query, [...candidates.values()], position);
   }
-
-  const literal = await widen(literalProbes(words, position), { each: depth, total: depth });
-  if (isSettled(literal)) return literal;
-
-  // No one guess may crowd out the others.
-  const limits = { each: Math.ceil(depth * 0.7), total: depth * 1.5 };
-  const corrections = await findCorrections(db, words.filter(isTelling));
-  const lenient = await widen(lenientProbes(words, corrections, position), limits);
-  if (lenient[0]?.match === 'full') return lenient;
-  return widen(partialProbes(words, corrections, position), limits);
+  return search.getResults();
 }

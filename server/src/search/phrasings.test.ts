@@ -96,7 +96,7 @@ describe.each([
     ['40 Pine St, Austin', 'Park Place'],
     ['500 Park Place, Austin', 'Park Place'],
     ['Sunset Park Place', 'Park Place'],
-    ['Village on the Green', 'The Village'],
+    ['Village on the Lake', 'The Village'],
     ['Prince Albert Apartments', PRINCE_HALL],
     ['Prince Apartments', PRINCE_HALL],
     ['Prince Hall Towers', PRINCE_HALL],

@@ -1,0 +1,149 @@
+import {
+  countExtraTokens,
+  getExtraTokenAfter,
+  getExtraTokenBefore,
+  isCompleteOrPrefix,
+  isExtraToken,
+  type Alignment,
+} from './alignment';
+import { APARTMENTS, DIRECTIONS, STREET_TYPES } from './lexicon';
+import { detectLocalityConflict, matchesLocality } from './locality';
+import { getMatchedTokens, type PhraseMatch } from './phrase-match';
+import { isGeneric, isSignificant } from './query';
+import { MAX_NEARBY_DIFFERENCE, type StreetMatch } from './street-match';
+
+/** A `nearbyAddress` would be `full` but for a small difference in the house number. */
+export type MatchClass = 'full' | 'nearbyAddress' | 'partial' | 'none';
+
+function countSignificantTokens({ query }: Alignment, match: PhraseMatch | undefined): number {
+  return match ? getMatchedTokens(query.tokens, match).filter(isSignificant).length : 0;
+}
+
+/** False for "Oak Hill Rd" or "Oak Ave" against Oak St, and for "S Main St" against N Main St. */
+export function isSameStreet(alignment: Alignment, street: StreetMatch): boolean {
+  const next = getExtraTokenAfter(alignment, street);
+  const isDirectionNext = next !== undefined && DIRECTIONS.has(next.normalized);
+  const hasExtraDirection = street.hasExtraDirection || isDirectionNext;
+  if (hasExtraDirection && street.missingDirections.length > 0) return false;
+  if (next && STREET_TYPES.has(next.normalized)) return false;
+  const hasLongerName = next && !street.hasType && !next.numeralKind && !isDirectionNext;
+  return !hasLongerName && isCompleteOrPrefix(street, alignment.query);
+}
+
+/** True for "Oak Ridge Manor", "Oak Ridge at Elm" and "Oak Ridge Apts II" against Oak Ridge. */
+function hasExtraNameSuffix(alignment: Alignment, { queryEnd }: PhraseMatch): boolean {
+  const { tokens } = alignment.query;
+  const nextIndex = tokens.findIndex(({ role }, index) => index >= queryEnd && role !== 'stopWord');
+  const next = tokens[nextIndex];
+  if (!isExtraToken(alignment, next)) return false;
+  // A single digit is probably a phase, and a longer number a unit.
+  if (/\d/.test(next.normalized))
+    {return next.numeralKind === 'roman' || next.normalized.length === 1;}
+  const endsWithApartments = tokens
+    .slice(queryEnd - 1, nextIndex)
+    .some(({ normalized }) => normalized === APARTMENTS);
+  const endsClause = tokens.slice(queryEnd, nextIndex + 1).some((token) => token.startsClause);
+  return !endsWithApartments && !endsClause;
+}
+
+/** True for "Sunset Park Place" and "500 Park Place" against Park Place; false after "Ana Diaz". */
+function hasExtraNamePrefix(alignment: Alignment, name: PhraseMatch): boolean {
+  const previous = getExtraTokenBefore(alignment, name);
+  if (!previous) return false;
+  if (previous.numeralKind || DIRECTIONS.has(previous.normalized)) return true;
+  return alignment.unmatchedKeywords.length === 1 || countSignificantTokens(alignment, name) === 1;
+}
+
+/** A query with no unit whose keywords all match filters a list; it is not a delivery address. */
+function isFilterQuery({ query, unmatchedKeywords }: Alignment): boolean {
+  return unmatchedKeywords.length === 0 && !query.tokens.some(({ role }) => role === 'unit');
+}
+
+function isPartialNameSufficient(alignment: Alignment, name: PhraseMatch): boolean {
+  const { query, street, city, region } = alignment;
+  // "Oak Apartments" is a complete name, and a different one from Oak Ridge.
+  const next = query.tokens[name.queryEnd];
+  if (next?.normalized === APARTMENTS && next.role === 'stopWord') return false;
+  // "oak ridge" does not mean Oak Manor on Ridge Road, or Oak Manor in Ridgefield.
+  if (street && !street.hasType) return false;
+  const locality = city ?? region;
+  if (locality && !locality.isComplete && countSignificantTokens(alignment, name) < 2) return false;
+  return name.isAnchored ? countExtraTokens(alignment) === 0 : isFilterQuery(alignment);
+}
+
+/** A weak match can occur by chance in any text: a number, or one generic or misspelled word. */
+function isWeakNameMatch({ query }: Alignment, name: PhraseMatch): boolean {
+  const tokens = getMatchedTokens(query.tokens, name);
+  const words = tokens.filter((token) => isSignificant(token) && !token.numeralKind);
+  if (words.length === 0) return true;
+  return tokens.length === 1 && (name.typoCount > 0 || tokens.every(isGeneric));
+}
+
+function isSameName(alignment: Alignment, name: PhraseMatch): boolean {
+  const { query, unmatchedKeywords, street } = alignment;
+  if (name.isAmbiguous) return false;
+  if (hasExtraNamePrefix(alignment, name) || hasExtraNameSuffix(alignment, name)) return false;
+  if (isWeakNameMatch(alignment, name) && unmatchedKeywords.length > 0) return false;
+
+  const { addressIndex = name.queryStart } = query;
+  if (addressIndex < name.queryStart) return false;
+  // A complex can have addresses on several streets, but then a second field must match too.
+  if (addressIndex >= name.queryEnd) {
+    return name.isComplete && (matchesLocality(alignment) || isCompleteOrPrefix(street, query));
+  }
+  return name.isComplete || isPartialNameSufficient(alignment, name);
+}
+
+/** Whether the query is only the document's street, city, ZIP or house number. */
+function isSameArea(alignment: Alignment): boolean {
+  const { name, street, city } = alignment;
+  if (name || !isFilterQuery(alignment) || (city && !matchesLocality(alignment))) return false;
+  return !street || (street.houseNumberDifference === undefined && isSameStreet(alignment, street));
+}
+
+/** The query has the city or ZIP, and the house number somewhere other than before the street. */
+function hasDetachedHouseNumber(alignment: Alignment): boolean {
+  const { houseNumber, query, document } = alignment;
+  if (!houseNumber || !matchesLocality(alignment)) return false;
+  return (
+    query.tokens[houseNumber.queryStart]?.normalized === document.street.houseNumber?.normalized
+  );
+}
+
+function isPartialMatch(alignment: Alignment): boolean {
+  const { name, nameRemainder, street, city, unmatchedKeywords, typoCount } = alignment;
+  const matchedCount = Math.max(
+    countSignificantTokens(alignment, name) + countSignificantTokens(alignment, nameRemainder),
+    countSignificantTokens(alignment, street),
+  );
+  if (hasDetachedHouseNumber(alignment)) return true;
+  if (matchedCount === 0) return city !== undefined && unmatchedKeywords.length === 0;
+  const isExactName = name?.isComplete === true && name.typoCount === 0;
+  return matchedCount > 1 || isExactName || countExtraTokens(alignment) + typoCount <= 1;
+}
+
+function isLocalityCompatible(
+  alignment: Alignment,
+  match: PhraseMatch,
+  isNearDriver: boolean,
+): boolean {
+  const conflict = detectLocalityConflict(alignment, match);
+  return conflict === 'none' || (conflict === 'possible' && isNearDriver);
+}
+
+/** `isNearDriver` resolves a possible locality conflict in favor of the document. */
+export function classifyMatch(alignment: Alignment, isNearDriver: boolean): MatchClass {
+  const { name, street } = alignment;
+  const isOnStreet =
+    street &&
+    isSameStreet(alignment, street) &&
+    isLocalityCompatible(alignment, street, isNearDriver);
+  const houseNumberDifference = (isOnStreet ? street.houseNumberDifference : undefined) ?? Infinity;
+  if (houseNumberDifference === 0 || isSameArea(alignment)) return 'full';
+  if (isOnStreet && hasDetachedHouseNumber(alignment)) return 'full';
+  if (name && isSameName(alignment, name) && isLocalityCompatible(alignment, name, isNearDriver)) {
+    return 'full';
+  }
+  if (houseNumberDifference <= MAX_NEARBY_DIFFERENCE) return 'nearbyAddress';
+  return isPartialMatch(alignment) ? 'partial' : 'none';
+}

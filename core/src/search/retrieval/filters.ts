@@ -1,0 +1,129 @@
+import type { Corrections } from './corrections';
+import { BLOCK_SIZE, toAddressTerm, toBlockTerm, toCityTerm, toNameTerm } from './terms';
+import { joinDigitGroups, parseHouseNumbers } from '../house-numbers';
+import { DIRECTIONS } from '../lexicon';
+import { hasZipFormat, isSignificant, type QueryToken } from '../query';
+import { joinTokens } from '../tokenizer';
+
+/**
+ * A conjunction of disjunctions: a document matches if it has a term from every inner array.
+ * A filter that is empty, or has an empty inner array, matches nothing.
+ */
+export type TermFilter = string[][];
+
+interface AddressKey {
+  houseNumber: number;
+  streetKey: string;
+}
+
+const MAX_CITY_TOKENS = 3;
+const MAX_STREET_NAME_TOKENS = 4;
+const MAX_HOUSE_NUMBERS = 8;
+
+export function isSatisfiable(filter: TermFilter): boolean {
+  return filter.length > 0 && filter.every((terms) => terms.length > 0);
+}
+
+/** Returns the concatenations of `tokens` in which at most one token is corrected. */
+export function getKeyVariants(tokens: QueryToken[], corrections?: Corrections): string[] {
+  const keys = new Set([joinTokens(tokens), joinTokens(tokens, 'raw')]);
+  tokens.forEach((token, index) => {
+    const before = joinTokens(tokens.slice(0, index));
+    const after = joinTokens(tokens.slice(index + 1));
+    // A final "st" may be a prefix of "Stone" and not an abbreviation.
+    if (token.isLast) keys.add(before + token.raw);
+    for (const word of corrections?.get(token) ?? []) keys.add(before + word + after);
+  });
+  return [...keys];
+}
+
+function getLeadingNgrams(tokens: QueryToken[], maxLength: number): QueryToken[][] {
+  return tokens.slice(0, maxLength).map((_, index) => tokens.slice(0, index + 1));
+}
+
+function getNgrams(tokens: QueryToken[], minLength: number, maxLength: number): QueryToken[][] {
+  return tokens.flatMap((_, start) =>
+    getLeadingNgrams(tokens.slice(start), maxLength).slice(minLength - 1),
+  );
+}
+
+/** Requires each of `keywords`, alone or concatenated with an adjacent one. */
+export function buildAllKeywordsFilter(
+  keywords: QueryToken[],
+  corrections?: Corrections,
+): TermFilter {
+  return keywords.map((keyword, index) => {
+    const bigrams = getNgrams(keywords.slice(Math.max(0, index - 1), index + 2), 2, 2);
+    const compounds = bigrams
+      .filter((bigram) => !bigram.every(({ numeralKind }) => numeralKind))
+      .flatMap((bigram) => getKeyVariants(bigram));
+    return [...getKeyVariants([keyword], corrections), ...compounds];
+  });
+}
+
+/** Requires a complete name that equals an n-gram of `minLength` to `maxLength` keywords. */
+export function buildNameFilter(
+  keywords: QueryToken[],
+  minLength: number,
+  maxLength: number,
+  corrections: Corrections,
+): TermFilter {
+  const keys = getNgrams(keywords, minLength, maxLength)
+    .filter((ngram) => ngram.some(isSignificant))
+    .flatMap((ngram) => getKeyVariants(ngram, corrections));
+  return [keys.map(toNameTerm)];
+}
+
+/** Requires a city or a ZIP that occurs in `keywords`. */
+export function buildLocalityFilter(keywords: QueryToken[], corrections?: Corrections): TermFilter {
+  const cityKeys = getNgrams(keywords, 1, MAX_CITY_TOKENS)
+    .filter((ngram) => ngram.some(isSignificant) && !ngram.some(({ raw }) => /\d/.test(raw)))
+    .flatMap((ngram) => getKeyVariants(ngram, corrections));
+  const zips = keywords.filter(hasZipFormat).map(({ raw }) => raw);
+  return [[...cityKeys.map(toCityTerm), ...zips]];
+}
+
+/** Returns the key of each street name that `tokens` could start with. */
+function getStreetKeys(tokens: QueryToken[], corrections?: Corrections): string[] {
+  const [first] = tokens;
+  // A direction, a unit letter or "Dr" can precede the name.
+  const canSkipFirst = first && (DIRECTIONS.has(first.normalized) || first.raw.length <= 2);
+  const suffixes = canSkipFirst ? [tokens, tokens.slice(1)] : [tokens];
+  return suffixes
+    .flatMap((suffix) => getLeadingNgrams(suffix, MAX_STREET_NAME_TOKENS))
+    .flatMap((ngram) => getKeyVariants(ngram, corrections));
+}
+
+export function getHouseNumberTokens(keywords: QueryToken[]): QueryToken[] {
+  return keywords
+    .filter(({ numeralKind }) => numeralKind === 'cardinal')
+    .slice(0, MAX_HOUSE_NUMBERS);
+}
+
+function getAddressKeys(keywords: QueryToken[], corrections?: Corrections): AddressKey[] {
+  return getHouseNumberTokens(keywords).flatMap((token) => {
+    const index = keywords.indexOf(token);
+    const streetKeys = getStreetKeys(keywords.slice(index + 1), corrections);
+    const joinedNumbers = joinDigitGroups(keywords, index).map(({ value }) => value);
+    return [...parseHouseNumbers(token), ...joinedNumbers].flatMap((houseNumber) =>
+      streetKeys.map((streetKey) => ({ houseNumber, streetKey })),
+    );
+  });
+}
+
+/** Requires a house number from `keywords` and the street name that follows it. */
+export function buildAddressFilter(keywords: QueryToken[], corrections?: Corrections): TermFilter {
+  const keys = getAddressKeys(keywords, corrections);
+  return [keys.map(({ houseNumber, streetKey }) => toAddressTerm(houseNumber, streetKey))];
+}
+
+/** Like `buildAddressFilter`, but accepts any house number in the same or an adjacent block. */
+export function buildNearbyAddressFilter(
+  keywords: QueryToken[],
+  corrections?: Corrections,
+): TermFilter {
+  const terms = getAddressKeys(keywords, corrections).flatMap(({ houseNumber, streetKey }) =>
+    [-BLOCK_SIZE, 0, BLOCK_SIZE].map((offset) => toBlockTerm(houseNumber + offset, streetKey)),
+  );
+  return [terms];
+}

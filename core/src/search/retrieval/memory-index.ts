@@ -1,0 +1,92 @@
+import {
+  getCorrectableTokens,
+  getTypoKeys,
+  selectCorrections,
+  type Corrections,
+} from './corrections';
+import type { TermFilter } from './filters';
+import type { IndexLookup } from './staged-search';
+import { getIndexTerms, getVocabularyWords } from './terms';
+import type { Position } from '../../api/fields';
+import type { PropertyDetails } from '../../api/properties';
+import { distanceMeters } from '../../geo';
+import { createDocument } from '../document';
+import type { Query } from '../query';
+import type { Candidate } from '../rank';
+
+interface Entry<T> extends Candidate<T> {
+  terms: Set<string>;
+}
+
+function addPosting<Value>(postings: Map<string, Value[]>, key: string, value: Value): void {
+  const values = postings.get(key);
+  if (values) values.push(value);
+  else postings.set(key, [value]);
+}
+
+function getPostingUnion<Value>(postings: Map<string, Value[]>, keys: string[]): Value[] {
+  return [...new Set(keys.flatMap((key) => postings.get(key) ?? []))];
+}
+
+function matchesFilter({ terms }: Entry<unknown>, filter: TermFilter): boolean {
+  return filter.every((alternatives) => alternatives.some((term) => terms.has(term)));
+}
+
+function sortByDistance<T extends Position>(entries: Entry<T>[], position: Position): Entry<T>[] {
+  return entries
+    .map((entry) => ({ entry, meters: distanceMeters(position, entry.property) }))
+    .sort((a, b) => a.meters - b.meters)
+    .map(({ entry }) => entry);
+}
+
+/** The in-memory equivalent of the server's `search_entries` and `search_words` tables. */
+export class MemoryIndex<T extends PropertyDetails> {
+  private readonly entriesByTerm = new Map<string, Entry<T>[]>();
+  private readonly wordsByTypoKey = new Map<string, string[]>();
+
+  constructor(properties: T[]) {
+    const vocabulary = new Set<string>();
+    for (const property of properties) {
+      const document = createDocument(property);
+      const entry = { property, document, terms: getIndexTerms(document, property) };
+      for (const term of entry.terms) addPosting(this.entriesByTerm, term, entry);
+      for (const word of getVocabularyWords(document)) vocabulary.add(word);
+    }
+    for (const word of vocabulary) {
+      for (const key of getTypoKeys(word)) addPosting(this.wordsByTypoKey, key, word);
+    }
+  }
+
+  findCandidates({ filters, filterLimit, totalLimit, position }: IndexLookup): Candidate<T>[] {
+    const candidates: Entry<T>[] = [];
+    const earlierMatches = new Set<Entry<T>>();
+    for (const filter of filters) {
+      if (candidates.length >= totalLimit) break;
+      const matches = this.findEntries(filter).filter((entry) => !earlierMatches.has(entry));
+      for (const entry of matches) earlierMatches.add(entry);
+      const sorted = position ? sortByDistance(matches, position) : matches;
+      candidates.push(...sorted.slice(0, filterLimit));
+    }
+    return candidates.slice(0, totalLimit);
+  }
+
+  findCorrections(query: Query): Corrections {
+    return new Map(
+      getCorrectableTokens(query).map((token) => {
+        const words = getPostingUnion(this.wordsByTypoKey, getTypoKeys(token.raw));
+        return [token, selectCorrections(token, words)];
+      }),
+    );
+  }
+
+  private countPostings(terms: string[]): number {
+    return terms.reduce((sum, term) => sum + (this.entriesByTerm.get(term)?.length ?? 0), 0);
+  }
+
+  private findEntries(filter: TermFilter): Entry<T>[] {
+    const counts = filter.map((terms) => this.countPostings(terms));
+    const rarestTerms = filter[counts.indexOf(Math.min(...counts))] ?? [];
+    const entries = getPostingUnion(this.entriesByTerm, rarestTerms);
+    return entries.filter((entry) => matchesFilter(entry, filter));
+  }
+}
