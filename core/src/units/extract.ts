@@ -77,6 +77,8 @@ const PHONE_NUMBER = /\d{3}-\d{4}$/;
 export function findUnitMentions(text: string): UnitMention[] {
   const mentions: UnitMention[] = [];
   for (const { part, pattern, notAfter } of RULES) {
+    // `matchAll` clones `pattern`, which is slower than searching a text that has no match.
+    if (text.search(pattern) === -1) continue;
     for (const match of text.matchAll(pattern)) {
       const [whole, lead = '', label = ''] = match;
       const start = match.index + lead.length;
