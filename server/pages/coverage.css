@@ -33,20 +33,42 @@
   cursor: pointer;
 }
 
-.search button:active {
-  transform: scale(0.97);
+.empty-state {
+  padding: 16px 8px 0;
+  text-align: center;
 }
 
-.total,
-.panel {
+.empty-state .icon {
   padding: 20px;
-  border-radius: 16px;
-  background: var(--panel);
+  border-radius: 50%;
+  background: var(--accent-tint);
+  color: var(--accent-text);
+  font-size: 28px;
+}
+
+.empty-state h2 {
+  margin: 8px 0 4px;
+}
+
+.empty-state p {
+  max-width: 20rem;
+  margin: 0 auto;
 }
 
 .total {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 12px;
+  padding: 20px;
+  border-radius: 16px;
   background: var(--accent-tint);
   font-weight: 600;
+}
+
+.total .icon {
+  color: var(--accent-text);
+  font-size: 40px;
 }
 
 .total strong {
@@ -57,14 +79,13 @@
   line-height: 1.1;
 }
 
-.panel > *,
 .results h3,
 .results p {
   margin: 0;
 }
 
 ::placeholder,
-.panel p,
+.empty-state p,
 .results p,
 .count {
   color: var(--secondary);
@@ -91,18 +112,12 @@ summary::-webkit-details-marker {
   display: none;
 }
 
-summary::after {
-  content: '';
-  flex: none;
-  width: 7px;
-  height: 7px;
-  border: solid var(--secondary);
-  border-width: 0 2px 2px 0;
-  transform: translateY(-2px) rotate(45deg);
+summary .icon {
+  color: var(--secondary);
 }
 
-[open] summary::after {
-  transform: translateY(2px) rotate(225deg);
+[open] summary .icon {
+  rotate: 180deg;
 }
 
 .count {
@@ -112,7 +127,7 @@ summary::after {
 }
 
 .cities {
-  padding: 0 21px 16px 0;
+  padding: 0 calc(1.15em + 12px) 16px 0;
 }
 
 .results h3 {
@@ -124,7 +139,9 @@ summary::after {
 }
 
 .badge {
-  display: inline-block;
+  display: inline-flex;
+  align-items: center;
+  gap: 4px;
   margin-top: 8px;
   padding: 3px 10px;
   border-radius: 12px;
@@ -134,7 +151,7 @@ summary::after {
   font-weight: 600;
 }
 
-.badge.good {
-  background: var(--good-tint);
-  color: var(--good);
+.badge.success {
+  background: var(--success-tint);
+  color: var(--success);
 }

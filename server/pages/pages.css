@@ -16,8 +16,8 @@
   --page: #ffffff;
   --panel: #f4f5f7;
   --border: #e6e8eb;
-  --good: #157a47;
-  --good-tint: #e6f6ed;
+  --success: #157a47;
+  --success-tint: #e6f6ed;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -31,8 +31,8 @@
     --page: #141519;
     --panel: #1f2127;
     --border: #2e3138;
-    --good: #4cc98a;
-    --good-tint: #163126;
+    --success: #4cc98a;
+    --success-tint: #163126;
   }
 }
 
@@ -80,12 +80,29 @@ ul {
   padding-left: 20px;
 }
 
+.icon {
+  flex: none;
+  width: 1.15em;
+  height: 1.15em;
+}
+
 dt {
+  display: flex;
+  align-items: center;
+  gap: 12px;
   font-weight: 700;
+  line-height: 1.3;
+}
+
+dt .icon {
+  padding: 9px;
+  border-radius: 12px;
+  background: var(--accent-tint);
+  color: var(--accent-text);
 }
 
 dd {
-  margin: 2px 0 0;
+  margin: 8px 0 0;
 }
 
 dd,
@@ -122,6 +139,14 @@ footer a {
   border-radius: 24px;
   color: var(--text);
   font-size: 0.875rem;
+}
+
+.chips.centered {
+  justify-content: center;
+}
+
+:is(a, button, summary):active {
+  opacity: 0.7;
 }
 
 .group {

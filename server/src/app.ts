@@ -1,6 +1,5 @@
 import compression from 'compression';
 import express, { type Express } from 'express';
-import helmet from 'helmet';
 
 import { accountRoutes } from './account/routes';
 import { refuseSuspended, requirePro, requireSession } from './auth/guards';
@@ -9,7 +8,7 @@ import type { ServerContext } from './context';
 import { entitlementRoutes } from './entitlements/routes';
 import { favoriteRoutes } from './favorites/routes';
 import { createErrorHandler, refuseUnknownRoute } from './http/errors';
-import { defaultHeaders } from './http/headers';
+import { defaultHeaders, securityHeaders } from './http/headers';
 import { limitRequests } from './limits/request-limit';
 import { logRequests } from './logging';
 import { mapImageRoutes } from './maps/image-routes';
@@ -27,7 +26,8 @@ export function createApp(context: ServerContext): Express {
   app.set('trust proxy', context.options.trustedProxies);
   app.set('etag', false);
   app.use(logRequests(context.logger));
-  app.use(helmet(), defaultHeaders(context.clock), compression(), express.json({ limit: '256kb' }));
+  app.use(securityHeaders, defaultHeaders(context.clock));
+  app.use(compression(), express.json({ limit: '256kb' }));
 
   // Order matters: each guard applies to every router registered after it.
   app.use(statusRoutes(context), createPageRouter(context));

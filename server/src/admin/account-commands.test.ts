@@ -11,6 +11,7 @@ test.each([
   ['revoke-pro', { pro: true }, '/properties', 200, 402],
   ['grant-moderator', { role: 'user' }, '/uploads/pending', 403, 200],
   ['revoke-moderator', { role: 'moderator' }, '/uploads/pending', 200, 403],
+  ['delete-account', {}, '/account', 200, 401],
 ])(
   '%s applies to an existing session',
   async (command, account, path, statusBefore, statusAfter) => {

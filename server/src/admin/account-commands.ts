@@ -5,6 +5,7 @@ import { phoneSchema } from '@whichdoor/core/phone';
 import type { Command } from 'commander';
 import { z } from 'zod';
 
+import { deleteAccount } from '../account/deletion';
 import { keyedHash } from '../auth/hashing';
 import { liftSuspension, suspend } from '../auth/suspensions';
 import { findOrCreateUser, findUser, grantModerator, setRole } from '../auth/users';
@@ -88,6 +89,15 @@ const ACCOUNT_COMMANDS: AccountCommand[] = [
     async run({ db }, authSubject) {
       const wasSuspended = await liftSuspension(db, hashAddress(authSubject));
       return `${authSubject} ${wasSuspended ? 'is no longer' : 'was not'} suspended.`;
+    },
+  },
+  {
+    name: 'delete-account',
+    description: "delete an account and its data at its owner's request; cannot be undone",
+    async run(context, authSubject) {
+      const user = await requireUser(context.db, authSubject);
+      await deleteAccount({ ...context, options: { hashKey: readHashKey(process.env) } }, user);
+      return `The account of ${authSubject} is deleted.`;
     },
   },
 ];

@@ -2,16 +2,13 @@ import { createRequire } from 'node:module';
 
 import { parseInput } from '@whichdoor/core/api/errors';
 import { searchRequestSchema } from '@whichdoor/core/api/search';
-import * as limits from '@whichdoor/core/limits';
 import { UPLOAD_TERMS } from '@whichdoor/core/messages';
-import { Eta } from 'eta';
 import { Router, type ErrorRequestHandler, type RequestHandler } from 'express';
 
 import { keyedHash } from '../auth/hashing';
-import { SESSION_DAYS } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import { countCoverage, sumMappedCounts, type StateCoverage } from './coverage';
-import { SEAT_HOLD_DAYS } from '../entitlements/seats';
+import { renderPage } from './render';
 import { prepareErrorResponse } from '../http/errors';
 import { networkOf } from '../http/network';
 import { createRequestCounter } from '../limits/request-limit';
@@ -25,13 +22,6 @@ const ASSET_FILES_BY_ROUTE = {
   '/assets/logo.svg': packagePath('pages/logo.svg'),
   '/assets/inter.woff2': createRequire(import.meta.url).resolve(FONT_MODULE),
 };
-
-const templates = new Eta({ views: packagePath('pages'), cache: true });
-
-function renderPage({ options }: ServerContext, templateName: string, data: object = {}): string {
-  const rules = { ...limits, SESSION_DAYS, SEAT_HOLD_DAYS };
-  return templates.render(templateName, { ...data, rules, supportEmail: options.supportEmail });
-}
 
 function createCoverageHandler(context: ServerContext): RequestHandler {
   const countRequest = createRequestCounter(context);
@@ -59,10 +49,10 @@ function createCoverageHandler(context: ServerContext): RequestHandler {
 }
 
 function createCoverageErrorHandler(context: ServerContext): ErrorRequestHandler {
-  return (error: unknown, _request, response, next) => {
+  return (error: unknown, request, response, next) => {
     if (response.headersSent) return next(error);
     const { message } = prepareErrorResponse(context, response, error);
-    response.send(renderPage(context, 'coverage-error', { message }));
+    response.send(renderPage(context, 'coverage-error', { message, q: request.query.q }));
   };
 }
 
