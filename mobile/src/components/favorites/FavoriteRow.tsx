@@ -78,9 +78,9 @@ export const FavoriteRow = memo(function FavoriteRow({
   }
 
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="justify-center">
       <ReanimatedSwipeable
-        containerStyle={{ flex: 1, overflow: 'visible' }}
+        containerStyle={{ overflow: 'visible' }}
         rightThreshold={REMOVE_SWIPE_DISTANCE}
         renderRightActions={renderSwipeBackground}
         onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
@@ -91,16 +91,19 @@ export const FavoriteRow = memo(function FavoriteRow({
           property={property}
           tag={<OfflineStatusTag property={property} />}
           caption={caption}
+          accessory={isEditing ? <View className="w-[46px]" /> : undefined}
           onPress={handlePress}
         />
       </ReanimatedSwipeable>
       {isEditing && (
-        <RoundButton
-          icon="trash-outline"
-          color="danger"
-          label={`Remove ${property.name}`}
-          onPress={removeFavorite}
-        />
+        <View className="absolute right-2.5">
+          <RoundButton
+            icon="trash-outline"
+            color="danger"
+            label={`Remove ${property.name}`}
+            onPress={removeFavorite}
+          />
+        </View>
       )}
     </View>
   );

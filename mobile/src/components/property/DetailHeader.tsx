@@ -1,46 +1,69 @@
+import type { PropertyMap } from '@whichdoor/core/api/maps';
 import type { Property } from '@whichdoor/core/api/properties';
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { FavoriteButton } from '@/components/favorites/FavoriteButton';
-import { RoundButton, Text } from '@/components/ui';
+import { OverlayLabel, RoundButton, ScalingPressable, Text } from '@/components/ui';
+import { formatMapPage } from '@/lib/format';
 import { goBack } from '@/lib/navigation';
 
-export const DETAIL_HEADER_HEIGHT = 68;
-const FADE_IN_SCROLL_RANGE = [20, 100];
+const TITLE_SCROLL_THRESHOLD = 220;
 
-/** Floating buttons over the map. A title bar fades in behind them as `scrollOffset` grows. */
+interface DetailHeaderProps {
+  property: Property;
+  map: PropertyMap | undefined;
+  scrollOffset: SharedValue<number>;
+  onOpenViewer: () => void;
+}
+
+/** Shows the map's page counter, or the property name once the map has scrolled away. */
 export function DetailHeader({
   property,
+  map,
   scrollOffset,
-}: {
-  property: Property;
-  scrollOffset: SharedValue<number>;
-}): ReactNode {
+  onOpenViewer,
+}: DetailHeaderProps): ReactNode {
   const { top } = useSafeAreaInsets();
-  const fadeStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(scrollOffset.get(), FADE_IN_SCROLL_RANGE, [0, 1], 'clamp'),
-  }));
+  const [showsTitle, setShowsTitle] = useState(false);
+
+  useAnimatedReaction(
+    () => scrollOffset.get() > TITLE_SCROLL_THRESHOLD,
+    (isPastThreshold, wasPastThreshold) => {
+      if (isPastThreshold !== wasPastThreshold) scheduleOnRN(setShowsTitle, isPastThreshold);
+    },
+  );
 
   return (
-    <View
-      className="absolute inset-x-0 top-0 z-10 flex-row items-center justify-between px-4"
-      style={{ height: top + DETAIL_HEADER_HEIGHT, paddingTop: top }}
-    >
-      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fadeStyle]}>
-        <View
-          className="flex-1 justify-center border-b border-border bg-page px-[76px]"
-          style={{ paddingTop: top }}
-        >
-          <Text variant="strong" numberOfLines={1} className="text-center">
-            {property.name}
-          </Text>
+    <View className="bg-panel" style={{ paddingTop: top }}>
+      <View className="h-[68px] w-full max-w-content flex-row items-center gap-2 self-center px-4">
+        <RoundButton isFloating icon="chevron-back" label="Back" onPress={() => goBack()} />
+        <View className="flex-1">
+          {showsTitle && (
+            <Text aria-hidden variant="strong" numberOfLines={1} className="text-center">
+              {property.name}
+            </Text>
+          )}
+          {!showsTitle && map && (
+            <ScalingPressable
+              aria-label="Open map full screen"
+              className="min-h-12 items-center justify-center"
+              onPress={onOpenViewer}
+            >
+              <OverlayLabel
+                icon={map.isCurrent ? 'expand' : undefined}
+                label={formatMapPage(map, property.maps) ?? 'Tap to zoom'}
+              />
+            </ScalingPressable>
+          )}
         </View>
-      </Animated.View>
-      <RoundButton isFloating icon="chevron-back" label="Back" onPress={() => goBack()} />
-      {property.status === 'active' && <FavoriteButton property={property} />}
+        <View className="w-12">
+          {property.status === 'active' && <FavoriteButton property={property} />}
+        </View>
+      </View>
     </View>
   );
 }

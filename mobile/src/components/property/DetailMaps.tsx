@@ -2,19 +2,16 @@ import type { Pin, PropertyMap } from '@whichdoor/core/api/maps';
 import type { Property } from '@whichdoor/core/api/properties';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { MapPager, type ActiveMap } from '@/components/map/MapPager';
 import { MapPlaceholder } from '@/components/map/MapPlaceholder';
 import { ProgressiveMapImage } from '@/components/map/ProgressiveMapImage';
 import { StaticPins } from '@/components/map/StaticPins';
-import { OverlayLabel } from '@/components/ui';
-import { formatMapPage } from '@/lib/format';
 import { clampValue, fitSize, type Size } from '@/lib/map/geometry';
 
-import { DETAIL_HEADER_HEIGHT } from './DetailHeader';
-
+const MAX_TAP_DISTANCE = 10;
 const MIN_PAGE_HEIGHT = 200;
 const MAX_SCREEN_HEIGHT_FRACTION = 0.45;
 
@@ -41,23 +38,22 @@ function MapPage({
   onPress,
 }: MapPageProps): ReactNode {
   const [hasError, setHasError] = useState(false);
+  // A Pressable would also fire after a swipe, because the page moves with the pointer.
+  const tap = Gesture.Tap().maxDistance(MAX_TAP_DISTANCE).runOnJS(true).onStart(onPress);
+
   return (
     <View className="flex-1 items-center justify-center">
-      {/* Gesture Handler's Pressable is cancelled by the carousel's pan; React Native's is not. */}
-      <Pressable
-        role="button"
-        accessibilityLabel="Open map full screen"
-        style={fitSize(map, pageSize)}
-        onPress={onPress}
-      >
-        <ProgressiveMapImage
-          map={map}
-          propertyName={property.name}
-          onLoad={onLoad}
-          onErrorChange={setHasError}
-        />
-        <StaticPins pins={markedPins} />
-      </Pressable>
+      <GestureDetector gesture={tap} touchAction="pan-y">
+        <View collapsable={false} style={fitSize(map, pageSize)}>
+          <ProgressiveMapImage
+            map={map}
+            propertyName={property.name}
+            onLoad={onLoad}
+            onErrorChange={setHasError}
+          />
+          <StaticPins pins={markedPins} />
+        </View>
+      </GestureDetector>
       {hasError && <MapPlaceholder property={property} reason="loadError" />}
     </View>
   );
@@ -65,7 +61,6 @@ function MapPage({
 
 export function DetailMaps({ activeMap, markedPins, ...pageProps }: DetailMapsProps): ReactNode {
   const { maps } = pageProps.property;
-  const { top } = useSafeAreaInsets();
   const screen = useSafeAreaFrame();
   const naturalHeight = maps[0] ? (screen.width * maps[0].height) / maps[0].width : 0;
   const height = clampValue(naturalHeight, [
@@ -75,15 +70,7 @@ export function DetailMaps({ activeMap, markedPins, ...pageProps }: DetailMapsPr
   const pageSize = { width: screen.width, height };
 
   return (
-    <View className="bg-panel pb-5" style={{ paddingTop: top }}>
-      <View
-        className="items-center justify-center px-[68px]"
-        style={{ height: DETAIL_HEADER_HEIGHT }}
-      >
-        {activeMap.map && (
-          <OverlayLabel icon="expand" label={formatMapPage(activeMap.map, maps) ?? 'Tap to zoom'} />
-        )}
-      </View>
+    <View className="bg-panel pb-5">
       <View style={{ height }}>
         {activeMap.map ? (
           <MapPager

@@ -11,15 +11,17 @@ interface PropertyCardProps extends Omit<PressableProps, 'children' | 'style'> {
   property: PropertySummary;
   tag: ReactNode;
   caption?: string;
+  /** Replaces the score. */
+  accessory?: ReactNode;
 }
 
-export function PropertyCard({ property, ...props }: PropertyCardProps): ReactNode {
+export function PropertyCard({ property, accessory, ...props }: PropertyCardProps): ReactNode {
   return (
     <MediaCard
       thumbnail={<MapThumbnail map={property.currentMap} />}
       title={property.name}
       subtitle={formatShortAddress(property)}
-      accessory={<ScoreRing score={property.score} />}
+      accessory={accessory ?? <ScoreRing score={property.score} />}
       {...props}
     />
   );

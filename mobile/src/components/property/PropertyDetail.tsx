@@ -42,7 +42,12 @@ export function PropertyDetail({ property, isPlaceholder, unit }: PropertyDetail
 
   return (
     <View className="flex-1 bg-page">
-      <DetailHeader property={property} scrollOffset={scrollOffset} />
+      <DetailHeader
+        property={property}
+        map={map}
+        scrollOffset={scrollOffset}
+        onOpenViewer={() => openViewer()}
+      />
       <Animated.ScrollView ref={scrollRef}>
         <DetailMaps
           property={property}
@@ -53,7 +58,7 @@ export function PropertyDetail({ property, isPlaceholder, unit }: PropertyDetail
         />
         <View className="-mt-5 rounded-t-3xl bg-page">
           <View className="w-full max-w-content gap-4 self-center px-gutter pb-6 pt-5">
-            <PropertyHeading property={property} />
+            <PropertyHeading property={property} map={map} />
             <OfflineBanner detail="Showing what's saved." />
             {property.status === 'hidden' && (
               <Notice

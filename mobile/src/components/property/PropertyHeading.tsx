@@ -1,3 +1,4 @@
+import type { PropertyMap } from '@whichdoor/core/api/maps';
 import type { Property } from '@whichdoor/core/api/properties';
 import { distanceMeters } from '@whichdoor/core/geo';
 import type { ReactNode } from 'react';
@@ -8,11 +9,17 @@ import { Text } from '@/components/ui';
 import { useLocation } from '@/hooks/useAccount';
 import { formatDistance, formatFullAddress, formatMonth } from '@/lib/format';
 
-export function PropertyHeading({ property }: { property: Property }): ReactNode {
+export function PropertyHeading({
+  property,
+  map,
+}: {
+  property: Property;
+  map: PropertyMap | undefined;
+}): ReactNode {
   const { position } = useLocation();
   const captions = [
     position && `${formatDistance(distanceMeters(position, property))} away`,
-    property.currentMap && `Map added ${formatMonth(property.currentMap.addedAt)}`,
+    map && `Map added ${formatMonth(map.addedAt)}`,
   ].filter(Boolean);
 
   return (

@@ -34,7 +34,7 @@ export function NoFullMatch({ search }: { search: PropertySearch }): ReactNode {
         <MenuRow
           icon="camera"
           title={NO_MAP_TITLE}
-          detail="Nothing matches exactly, so check the address on those below."
+          detail="Nothing matches exactly"
           onPress={startUpload}
         />
       </MenuGroup>

@@ -46,6 +46,7 @@ export function MapViewer({
     );
   }
 
+  const showsPageLabel = !isZoomed || !activeMap.map.isCurrent;
   const activePageProps = {
     focusPoint: search.activePin,
     focusLongEdge: search.activePin && getFocusLongEdge(activeMap.map, pins, search.activePin),
@@ -56,7 +57,7 @@ export function MapViewer({
   return (
     <ViewerFrame
       title={property.name}
-      subtitle={formatMapPage(activeMap.map, maps)}
+      subtitle={showsPageLabel ? formatMapPage(activeMap.map, maps) : undefined}
       fallbackHref={fallbackHref}
       panel={pins.length > 0 && <UnitPanel search={search} autoFocus={focusesUnitField} />}
     >

@@ -1,8 +1,8 @@
 import { clampValue, fitSize, rotatePoint, type Point, type Size } from './geometry';
 
 const MIN_ZOOM_RANGE = 3;
-/** How far a zoomed image can be panned past its edge, so controls never hide a corner. */
-const MAX_EDGE_MARGIN = 96;
+/** The fraction of the viewport that can be panned past an edge, so controls never hide a pin. */
+const EDGE_MARGIN_FRACTION = 0.3;
 /** The on-screen length of a focused map's long edge, at which nearby buildings stay visible. */
 const DEFAULT_FOCUS_LONG_EDGE = 900;
 /** The on-screen distance from a focused pin to the next one, so that the ring contains only one. */
@@ -57,7 +57,7 @@ export function isZoomedIn(layout: CameraLayout, camera: Camera): boolean {
 function getAxisRange(contentLength: number, visibleLength: number, center: number): Range {
   'worklet';
   const overflow = Math.max(0, (contentLength - visibleLength) / 2);
-  const limit = overflow + Math.min(overflow, MAX_EDGE_MARGIN);
+  const limit = overflow + Math.min(overflow, visibleLength * EDGE_MARGIN_FRACTION);
   return [center - limit, center + limit];
 }
 
