@@ -15,11 +15,12 @@ async function administer(statement) {
   await client.query(statement).finally(() => client.end());
 }
 
-/** An empty database of its own, on the server that DATABASE_URL names. */
-export async function createTestDatabase() {
+/** A copy of `templateName` (by default empty) on the server that DATABASE_URL names. */
+export async function createTestDatabase(templateName = 'template0') {
   const name = `whichdoor_test_${randomUUID().replaceAll('-', '')}`;
-  await administer(`create database ${name} encoding 'UTF8' template template0`);
+  await administer(`create database ${name} encoding 'UTF8' template ${templateName}`);
   return {
+    name,
     url: urlOfDatabase(name),
     drop: () => administer(`drop database ${name} with (force)`),
   };
