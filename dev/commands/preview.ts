@@ -2,7 +2,6 @@ import { assertExpoPortAvailable, runExpo } from './expo';
 import { printMessage, printStartNotice, printSummary, reportFailure } from './output';
 import { loadDevSettings, toDevServerConfig } from './settings';
 import { startDevServer } from '../server/dev-server';
-import { LOOPBACK_HOST } from '../server/loopback';
 
 /** Metro compiles on the first request, during which a browser would show a blank page. */
 async function prefetchBundles(previewUrl: string): Promise<void> {
@@ -20,7 +19,8 @@ async function main(): Promise<void> {
 
   printStartNotice();
   const server = await startDevServer({ ...toDevServerConfig(settings), onMessage: printMessage });
-  const previewUrl = `http://${LOOPBACK_HOST}:${settings.PREVIEW_PORT}`;
+  const previewUrl = `http://localhost:${settings.PREVIEW_PORT}`;
+  console.log('Compiling the app. The first run can take a minute or two.');
   try {
     await runExpo({
       projectDirectory: new URL('..', import.meta.url),
