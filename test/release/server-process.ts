@@ -27,12 +27,13 @@ export function createReleaseSettings(testServer, overrides) {
 }
 
 /** Runs the built server with `settings` as its environment, until the current test ends. */
-export function spawnReleaseServer(settings) {
+export function spawnReleaseServer(settings, commandLine = [process.execPath, BUNDLE_PATH]) {
+  const [command, ...commandArguments] = commandLine;
   const postgresVariables = Object.entries(process.env).filter(([name]) => name.startsWith('PG'));
-  const child = spawn(process.execPath, [BUNDLE_PATH], {
+  const child = spawn(command, commandArguments, {
     // This directory has no .env file.
     cwd: new URL('.', import.meta.url),
-    env: { ...Object.fromEntries(postgresVariables), ...settings },
+    env: { PATH: process.env.PATH, ...Object.fromEntries(postgresVariables), ...settings },
   });
   const output = { stdout: '', stderr: '' };
   child.stdout.on('data', (chunk) => (output.stdout += chunk));
@@ -67,8 +68,8 @@ export function spawnReleaseServer(settings) {
 }
 
 /** Like `spawnReleaseServer`, but resolves once the server is listening. */
-export async function startReleaseServer(settings) {
-  const serverProcess = spawnReleaseServer(settings);
+export async function startReleaseServer(settings, commandLine) {
+  const serverProcess = spawnReleaseServer(settings, commandLine);
   const { port } = await serverProcess.waitForLogEntry('Listening');
   const url = `http://127.0.0.1:${port}`;
   return {

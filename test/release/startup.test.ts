@@ -56,6 +56,15 @@ describe('the server exits with code 1', () => {
   });
 });
 
+test('npm start forwards SIGTERM to the server', async () => {
+  const settings = createReleaseSettings(testServer);
+  const npm = await startReleaseServer(settings, ['npm', 'start', '--silent', '--offline']);
+
+  npm.sendSignal('SIGTERM');
+
+  expect(await npm.waitForLogEntry('Stopping')).toMatchObject({ signal: 'SIGTERM' });
+});
+
 describe('on an empty database', () => {
   async function startServersOnEmptyDatabase(serverCount) {
     const database = await createTestDatabase();
