@@ -58,7 +58,8 @@ describe('the server exits with code 1', () => {
 
 test('npm start forwards SIGTERM to the server', async () => {
   const settings = createReleaseSettings(testServer);
-  const npm = await startReleaseServer(settings, ['npm', 'start', '--silent', '--offline']);
+  const commandLine = ['npm', 'start', '--prefix', PROJECT_ROOT, '--silent', '--offline'];
+  const npm = await startReleaseServer(settings, commandLine);
 
   npm.sendSignal('SIGTERM');
 
