@@ -28,6 +28,9 @@ export default withLargerAsyncStorage({
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_ID,
@@ -37,13 +40,19 @@ export default withLargerAsyncStorage({
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: '#D2400A',
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    // WRITE_EXTERNAL_STORAGE is not blocked: the camera requires it on Android 9 and earlier.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+    ],
   },
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-font',
     'expo-image',
-    'expo-mail-composer',
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
@@ -58,10 +67,11 @@ export default withLargerAsyncStorage({
       'expo-location',
       {
         locationWhenInUsePermission:
-          'Whichdoor uses your location to show nearby properties first.',
+          'Whichdoor uses your location to show nearby properties first, and to place a property that you add.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // expo-location links CoreMotion, and App Store Connect rejects that without this string.
+        motionUsagePermission: 'Whichdoor does not read your motion or fitness activity.',
       },
     ],
     [
