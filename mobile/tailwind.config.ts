@@ -28,7 +28,7 @@ const colorSchemePlugin = plugin(({ addBase }) => {
 });
 
 export default {
-  content: ['./src/**/*.{ts,tsx}'],
+  content: ['./src/**/*.{ts,tsx}', '!./src/**/*.test.{ts,tsx}'],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset has no types
   presets: [require('nativewind/preset')],
   darkMode: 'class',
