@@ -1,10 +1,11 @@
 import { sessionSchema, type Session, type SignInAddress } from '@whichdoor/core/api/auth';
+import { ApiError } from '@whichdoor/core/api/errors';
 import { Image } from 'expo-image';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/device/services';
 import { openAccount, type Account } from '@/lib/account/account';
-import { getInstallation } from '@/lib/account/installation';
+import { clearSessionOnFirstRun } from '@/lib/account/installation';
 import { startSyncScheduler } from '@/lib/account/sync-scheduler';
 import { parseStoredJson } from '@/lib/offline/parse-stored-json';
 
@@ -27,15 +28,14 @@ export interface SessionState {
 export type SessionStore = StoreApi<SessionState>;
 
 export function createSessionStore(services: Services): SessionStore {
-  const { secureStorage, storage } = services;
+  const { secureStorage } = services;
   const publicApi = services.connectApi(null);
+  let accountPendingDeletion: Account | null = null;
 
   return createStore<SessionState>((set) => {
     async function startSession(session: Session): Promise<void> {
       const account = await openAccount(services, session, () => {
-        // Local data is retained after a 401, so queued changes sync at the next sign-in.
-        set({ hasExpired: true });
-        endSession(account).catch(showErrorToast);
+        handleUnauthorized(account).catch(showErrorToast);
       });
       startSyncScheduler(account, services.networkMonitor);
       set({ account, codeRecipient: null, hasExpired: false });
@@ -53,6 +53,15 @@ export function createSessionStore(services: Services): SessionStore {
       await Promise.all([account.localData.deleteAll(), Image.clearDiskCache()]);
     }
 
+    function handleUnauthorized(account: Account): Promise<void> {
+      // When the response to a deletion is lost, a later 401 is its only confirmation.
+      if (account === accountPendingDeletion) return endSessionAndDeleteData(account);
+
+      // Local data is retained, so that queued changes sync at the next sign-in.
+      set({ hasExpired: true });
+      return endSession(account);
+    }
+
     return {
       isRestored: false,
       account: null,
@@ -61,9 +70,7 @@ export function createSessionStore(services: Services): SessionStore {
 
       async restoreSession() {
         try {
-          // The iOS keychain survives an uninstall, and a new install must not inherit a session.
-          const { isFirstRun } = await getInstallation(storage);
-          if (isFirstRun) await secureStorage.deleteSession();
+          await clearSessionOnFirstRun(services);
           const session = parseStoredJson(sessionSchema, await secureStorage.readSession());
           if (session) await startSession(session);
         } finally {
@@ -89,7 +96,13 @@ export function createSessionStore(services: Services): SessionStore {
       },
 
       async deleteAccount(account) {
-        await account.api.deleteAccount();
+        accountPendingDeletion = account;
+        try {
+          await account.api.deleteAccount();
+        } catch (error) {
+          if (error instanceof ApiError) accountPendingDeletion = null;
+          throw error;
+        }
         await endSessionAndDeleteData(account);
       },
     };

@@ -3,7 +3,7 @@ import type { StoreProof } from '@whichdoor/core/api/entitlement';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import { getInstallation } from '@/lib/account/installation';
+import { getInstallationId } from '@/lib/account/installation';
 import type { ApiClient } from '@/lib/api/client';
 
 import type { Entitlements } from '../services';
@@ -26,8 +26,8 @@ async function requestPlayStoreProof(api: ApiClient): Promise<StoreProof | null>
   await integrity.prepareIntegrityTokenProviderAsync(cloudProject);
   const { challenge } = await api.createChallenge();
   const integrityToken = await integrity.requestIntegrityCheckAsync(challenge);
-  const installation = await getInstallation(AsyncStorage);
-  return { store: 'play_store', integrityToken, challenge, installId: installation.id };
+  const installId = await getInstallationId(AsyncStorage);
+  return { store: 'play_store', integrityToken, challenge, installId };
 }
 
 export const storeEntitlements: Entitlements = {

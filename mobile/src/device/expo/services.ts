@@ -14,7 +14,8 @@ import { expoPhotoPicker } from './photo-picker';
 import { expoSecureStorage } from './secure-storage';
 import { expoSystemApps } from './system-apps';
 
-export function createDeviceServices(apiUrl: string): Services {
+export function createDeviceServices(serverUrl: string): Services {
+  const apiUrl = serverUrl.replace(/\/+$/, '');
   return {
     apiUrl,
     connectApi: connectOverHttp({ baseUrl: apiUrl, sendMultipart: uploadFile }),

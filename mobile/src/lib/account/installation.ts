@@ -1,20 +1,23 @@
 import { randomUUID } from 'expo-crypto';
 
-import type { KeyValueStorage } from '@/device/services';
+import type { KeyValueStorage, Services } from '@/device/services';
 
 const INSTALLATION_ID_KEY = 'whichdoor/installation-id';
 
-interface Installation {
-  id: string;
-  isFirstRun: boolean;
-}
-
-/** Generates and stores the installation id on the first call after an install. */
-export async function getInstallation(storage: KeyValueStorage): Promise<Installation> {
-  const storedId = await storage.getItem(INSTALLATION_ID_KEY);
-  if (storedId) return { id: storedId, isFirstRun: false };
-
+async function createInstallationId(storage: KeyValueStorage): Promise<string> {
   const id = randomUUID();
   await storage.setItem(INSTALLATION_ID_KEY, id);
-  return { id, isFirstRun: true };
+  return id;
+}
+
+export async function getInstallationId(storage: KeyValueStorage): Promise<string> {
+  return (await storage.getItem(INSTALLATION_ID_KEY)) ?? createInstallationId(storage);
+}
+
+/** The iOS keychain survives an uninstall, and a new install must not inherit its session. */
+export async function clearSessionOnFirstRun({ storage, secureStorage }: Services): Promise<void> {
+  if (await storage.getItem(INSTALLATION_ID_KEY)) return;
+  // The id is stored last, so that a failed deletion is repeated at the next launch.
+  await secureStorage.deleteSession();
+  await createInstallationId(storage);
 }

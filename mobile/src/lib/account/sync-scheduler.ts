@@ -1,29 +1,44 @@
 import type { NetworkMonitor } from '@/device/services';
 
 import type { Account } from './account';
+import { UnreachableError } from '../api/failures';
 import { subscribeToAppState } from '../app-state';
 import { createBackgroundTask } from '../offline/background-task';
 
 const MAX_PROBE_INTERVAL_MS = 10_000;
 /** The app returns to the foreground at every stop; a full pull each time would waste bandwidth. */
 const MIN_PULL_INTERVAL_MS = 5 * 60_000;
+const MIN_RESUME_INTERVAL_MS = 60_000;
+
+/** Also true when the device clock was set back by `durationMs`. */
+function hasElapsed(durationMs: number, startTime: number): boolean {
+  return Math.abs(Date.now() - startTime) >= durationMs;
+}
 
 /** Runs the background tasks of `account` at start-up, on reconnect and on foreground. */
 export function startSyncScheduler(account: Account, networkMonitor: NetworkMonitor): void {
   const { api, onlineStore, queryClient, signal, favoriteSync, noteSync } = account;
   const { profile } = account.localData;
   let lastPulledAt = -Infinity;
+  let lastResumedAt = -Infinity;
+  let isOutageConfirmed = false;
   let hadPro = profile.get().hasPro;
 
   async function probeServer(): Promise<void> {
-    if (!onlineStore.getState()) await api.getConfig();
+    if (onlineStore.getState()) return;
+    try {
+      await api.getConfig();
+    } catch (error) {
+      isOutageConfirmed = error instanceof UnreachableError;
+      throw error;
+    }
   }
   const probeTask = createBackgroundTask(probeServer, signal, MAX_PROBE_INTERVAL_MS);
 
   function runSyncTasks(): void {
     if (!profile.get().hasPro) return;
 
-    if (Math.abs(Date.now() - lastPulledAt) >= MIN_PULL_INTERVAL_MS) {
+    if (hasElapsed(MIN_PULL_INTERVAL_MS, lastPulledAt)) {
       lastPulledAt = Date.now();
       void favoriteSync.requestPull();
       void noteSync.requestPull();
@@ -44,15 +59,28 @@ export function startSyncScheduler(account: Account, networkMonitor: NetworkMoni
     runSyncTasks();
   }
 
+  // One request can fail repeatedly while every probe succeeds, such as an upload that a proxy
+  // drops. Resuming after each of those probes would bypass that task's back-off.
+  function resumeSyncTasks(): void {
+    if (!isOutageConfirmed && !hasElapsed(MIN_RESUME_INTERVAL_MS, lastResumedAt)) return;
+    isOutageConfirmed = false;
+    lastResumedAt = Date.now();
+    runSyncTasks();
+  }
+
   function handleOnlineChange(isOnline: boolean): void {
-    if (isOnline) runSyncTasks();
+    if (isOnline) resumeSyncTasks();
     else void probeTask.requestRun();
   }
 
   function handleNetworkChange(isConnected: boolean): void {
     // `isConnected` does not imply reachability, so only a response sets the online state to true.
-    if (isConnected) void probeTask.requestRun();
-    else onlineStore.setState(false);
+    if (isConnected) {
+      void probeTask.requestRun();
+    } else {
+      isOutageConfirmed = true;
+      onlineStore.setState(false);
+    }
   }
 
   function handleProfileChange(): void {

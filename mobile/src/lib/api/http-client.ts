@@ -12,30 +12,34 @@ import { pendingUploadsSchema, uploadSchema } from '@whichdoor/core/api/uploads'
 import type { z } from 'zod';
 
 import type { ConnectApi } from './client';
-import { createTransport, throwIfRefused, type HttpEndpoint, type Reply } from './http-transport';
+import {
+  createTransport,
+  throwOnErrorStatus,
+  type HttpEndpoint,
+  type ParsedReply,
+} from './http-transport';
 
-/** Builds a path in which each value stays one segment, whatever it holds. */
-function path(parts: TemplateStringsArray, ...values: string[]): string {
+/** A template tag that URI-encodes each of `values` as one path segment. */
+function encodePath(parts: TemplateStringsArray, ...values: string[]): string {
   return String.raw(parts, ...values.map(encodeURIComponent));
 }
 
-function bodyAs<Body>(schema: z.ZodType<Body>): (reply: Reply) => Body {
+function createParser<Body>(schema: z.ZodType<Body>): (reply: ParsedReply) => Body {
   return (reply) => {
-    throwIfRefused(reply);
-    return schema.parse(JSON.parse(reply.body));
+    throwOnErrorStatus(reply);
+    return schema.parse(reply.json);
   };
 }
 
-const toNothing = throwIfRefused;
-const toProperty = bodyAs(propertySchema);
-const toNote = bodyAs(noteSchema);
-const toUpload = bodyAs(uploadSchema);
-const toEntitlement = bodyAs(entitlementSchema);
-const toSearchPage = bodyAs(pageOf(searchResultSchema));
+const parseProperty = createParser(propertySchema);
+const parseNote = createParser(noteSchema);
+const parseUpload = createParser(uploadSchema);
+const parseEntitlement = createParser(entitlementSchema);
+const parseSearchPage = createParser(pageOf(searchResultSchema));
 
-function toResidentLookup(reply: Reply): ResidentLookup {
+function parseResidentLookup(reply: ParsedReply): ResidentLookup {
   return {
-    resident: reply.status === 404 ? null : bodyAs(residentSchema)(reply),
+    resident: reply.status === 404 ? null : createParser(residentSchema)(reply),
     lookupsLeft: Number(reply.headers.get(LOOKUPS_LEFT_HEADER)),
     nextLookupAt: reply.headers.get(NEXT_LOOKUP_HEADER),
   };
@@ -46,61 +50,71 @@ export function connectOverHttp(endpoint: HttpEndpoint): ConnectApi {
     const { request, upload } = createTransport(endpoint, token, observer);
 
     return {
-      getConfig: () => request('GET', '/config').then(bodyAs(configSchema)),
-      requestCode: (address) => request('POST', '/auth/code', { body: address }).then(toNothing),
+      getConfig: () => request('GET', '/config').then(createParser(configSchema)),
+      requestCode: (address) =>
+        request('POST', '/auth/code', { body: address }).then(throwOnErrorStatus),
       signIn: (address, code) =>
         request('POST', '/auth/sign-in', { body: { ...address, code } }).then(
-          bodyAs(sessionSchema),
+          createParser(sessionSchema),
         ),
-      signOut: () => request('POST', '/auth/sign-out').then(toNothing),
-      getAccount: () => request('GET', '/account').then(bodyAs(userSchema)),
-      deleteAccount: () => request('DELETE', '/account').then(toNothing),
+      signOut: () => request('POST', '/auth/sign-out').then(throwOnErrorStatus),
+      getAccount: () => request('GET', '/account').then(createParser(userSchema)),
+      deleteAccount: () => request('DELETE', '/account').then(throwOnErrorStatus),
 
-      getEntitlement: () => request('GET', '/entitlement').then(toEntitlement),
+      getEntitlement: () => request('GET', '/entitlement').then(parseEntitlement),
       createChallenge: () =>
-        request('POST', '/entitlement/challenge').then(bodyAs(challengeSchema)),
-      proveEntitlement: (body) => request('POST', '/entitlement', { body }).then(toEntitlement),
+        request('POST', '/entitlement/challenge').then(createParser(challengeSchema)),
+      proveEntitlement: (body) => request('POST', '/entitlement', { body }).then(parseEntitlement),
 
       searchProperties: (query, signal) =>
-        request('GET', '/properties', { query, signal }).then(toSearchPage),
-      getProperty: (id) => request('GET', path`/properties/${id}`).then(toProperty),
-      lookUpResident: (resId) => request('GET', path`/resident/${resId}`).then(toResidentLookup),
-      submitSurvey: (body) => request('POST', '/surveys', { body }).then(toProperty),
+        request('GET', '/properties', { query, signal }).then(parseSearchPage),
+      getProperty: (id) => request('GET', encodePath`/properties/${id}`).then(parseProperty),
+      lookUpResident: (resId) =>
+        request('GET', encodePath`/resident/${resId}`).then(parseResidentLookup),
+      submitSurvey: (body) => request('POST', '/surveys', { body }).then(parseProperty),
 
       listFavorites: (cursor) =>
-        request('GET', '/favorites', { query: { cursor } }).then(bodyAs(pageOf(favoriteSchema))),
-      putFavorite: (id, body) => request('PUT', path`/favorites/${id}`, { body }).then(toNothing),
-      deleteFavorite: (id) => request('DELETE', path`/favorites/${id}`).then(toNothing),
+        request('GET', '/favorites', { query: { cursor } }).then(
+          createParser(pageOf(favoriteSchema)),
+        ),
+      putFavorite: (id, body) =>
+        request('PUT', encodePath`/favorites/${id}`, { body }).then(throwOnErrorStatus),
+      deleteFavorite: (id) =>
+        request('DELETE', encodePath`/favorites/${id}`).then(throwOnErrorStatus),
 
-      listNotes: () => request('GET', '/notes').then(bodyAs(pageOf(noteSchema))),
-      putNote: (id, body) => request('PUT', path`/notes/${id}`, { body }).then(toNote),
+      listNotes: () => request('GET', '/notes').then(createParser(pageOf(noteSchema))),
+      putNote: (id, body) => request('PUT', encodePath`/notes/${id}`, { body }).then(parseNote),
       deleteNote: (id, updatedAt) =>
-        request('DELETE', path`/notes/${id}`, { query: { updatedAt } }).then(toNote),
+        request('DELETE', encodePath`/notes/${id}`, { query: { updatedAt } }).then(parseNote),
 
-      sendUpload: (fields, photo) => upload('/uploads', fields, photo).then(toUpload),
+      sendUpload: (fields, photo) => upload('/uploads', fields, photo).then(parseUpload),
       listUploads: (cursor) =>
-        request('GET', '/uploads', { query: { cursor } }).then(bodyAs(pageOf(uploadSchema))),
+        request('GET', '/uploads', { query: { cursor } }).then(createParser(pageOf(uploadSchema))),
 
       listPendingUploads: (cursor) =>
         request('GET', '/uploads/pending', { query: { cursor } }).then(
-          bodyAs(pendingUploadsSchema),
+          createParser(pendingUploadsSchema),
         ),
-      getUpload: (id) => request('GET', path`/uploads/${id}`).then(toUpload),
+      getUpload: (id) => request('GET', encodePath`/uploads/${id}`).then(parseUpload),
       approveUpload: (id, body) =>
-        request('POST', path`/uploads/${id}/approve`, { body }).then(toUpload),
+        request('POST', encodePath`/uploads/${id}/approve`, { body }).then(parseUpload),
       rejectUpload: (id, reason) =>
-        request('POST', path`/uploads/${id}/reject`, { body: { reason } }).then(toUpload),
+        request('POST', encodePath`/uploads/${id}/reject`, { body: { reason } }).then(parseUpload),
       updateProperty: (id, body) =>
-        request('PATCH', path`/properties/${id}`, { body }).then(toProperty),
+        request('PATCH', encodePath`/properties/${id}`, { body }).then(parseProperty),
       listHiddenProperties: (cursor) =>
         request('GET', '/hidden-properties', { query: { cursor } }).then(
-          bodyAs(pageOf(propertySummarySchema)),
+          createParser(pageOf(propertySummarySchema)),
         ),
       restoreMap: (id) =>
-        request('PATCH', path`/maps/${id}`, { body: { isCurrent: true } }).then(toNothing),
-      deleteMap: (id) => request('DELETE', path`/maps/${id}`).then(toNothing),
+        request('PATCH', encodePath`/maps/${id}`, { body: { isCurrent: true } }).then(
+          throwOnErrorStatus,
+        ),
+      deleteMap: (id) => request('DELETE', encodePath`/maps/${id}`).then(throwOnErrorStatus),
       putPins: (id, pins) =>
-        request('PUT', path`/maps/${id}/pins`, { body: { pins } }).then(bodyAs(propertyMapSchema)),
+        request('PUT', encodePath`/maps/${id}/pins`, { body: { pins } }).then(
+          createParser(propertyMapSchema),
+        ),
     };
   };
 }

@@ -17,6 +17,11 @@ export interface Reply {
   body: string;
 }
 
+export interface ParsedReply extends Omit<Reply, 'body'> {
+  /** Undefined when `status` is 204. */
+  json: unknown;
+}
+
 export interface MultipartRequest extends Required<PhotoTransfer> {
   url: string;
   headers: Record<string, string>;
@@ -43,8 +48,8 @@ export interface RequestOptions {
 export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 interface Transport {
-  request(method: Method, path: string, options?: RequestOptions): Promise<Reply>;
-  upload(path: string, fields: Fields, photo: PhotoTransfer): Promise<Reply>;
+  request(method: Method, path: string, options?: RequestOptions): Promise<ParsedReply>;
+  upload(path: string, fields: Fields, photo: PhotoTransfer): Promise<ParsedReply>;
 }
 
 function stringifyFields(fields: Fields): Record<string, string> {
@@ -52,9 +57,14 @@ function stringifyFields(fields: Fields): Record<string, string> {
   return Object.fromEntries(present.map(([name, value]) => [name, String(value)]));
 }
 
-export function throwIfRefused(reply: Reply): void {
+/** Throws on a truncated `body`, which Android's `fetch` returns when a connection drops. */
+function parseReply({ status, headers, body }: Reply): ParsedReply {
+  return { status, headers, json: status === 204 ? undefined : JSON.parse(body) };
+}
+
+export function throwOnErrorStatus(reply: ParsedReply): void {
   if (reply.status < 400) return;
-  const { code, message, retryAt } = errorBodySchema.parse(JSON.parse(reply.body)).error;
+  const { code, message, retryAt } = errorBodySchema.parse(reply.json).error;
   throw new ApiError(code, message, retryAt ? new Date(retryAt) : undefined);
 }
 
@@ -73,8 +83,8 @@ export function createTransport(
   async function observeReply(
     pendingReply: Promise<Reply>,
     callerSignal?: AbortSignal,
-  ): Promise<Reply> {
-    const reply = await pendingReply.catch((error: unknown) => {
+  ): Promise<ParsedReply> {
+    const reply = await pendingReply.then(parseReply).catch((error: unknown) => {
       if (callerSignal?.aborted) throw error;
       return throwUnreachable(error);
     });

@@ -80,28 +80,32 @@ export async function openCollection<Value>(
   let writeQueue = Promise.resolve();
   const store = createStore(() => persistedRecords);
   const getRecord = (id: string): Value | undefined => store.getState().get(id);
-
-  function updateStore(changes: Change<Value>[]): void {
-    store.setState((records) => mergeChanges(records, changes), true);
-  }
+  const pendingBatches = new Set<Change<Value>[]>();
+  const listPendingChanges = (): Change<Value>[] => [...pendingBatches].flat();
 
   async function persistOrRollBack(changes: Change<Value>[]): Promise<void> {
     try {
-      await writeChanges(options, changes);
+      await writeChanges(options, changes).finally(() => pendingBatches.delete(changes));
       persistedRecords = mergeChanges(persistedRecords, changes);
     } catch (cause) {
-      const notSuperseded = changes.filter(([id, value]) => getRecord(id) === value);
-      updateStore(notSuperseded.map(([id]) => [id, persistedRecords.get(id)]));
+      store.setState(mergeChanges(persistedRecords, listPendingChanges()), true);
       throw new UserFacingError(WRITE_ERROR_MESSAGE, { cause });
     }
   }
 
+  function omitPersistedChanges(changes: Change<Value>[]): Change<Value>[] {
+    // A pending write can still fail, so an equal value for its id must be written too.
+    const pendingIds = new Set(listPendingChanges().map(([id]) => id));
+    return changes.filter(([id, value]) => pendingIds.has(id) || !dequal(getRecord(id), value));
+  }
+
   async function applyChanges(requestedChanges: Change<Value>[]): Promise<void> {
-    const changes = requestedChanges.filter(([id, value]) => !dequal(getRecord(id), value));
+    const changes = omitPersistedChanges(requestedChanges);
     if (options.signal.aborted || changes.length === 0) return;
+    pendingBatches.add(changes);
     const write = writeQueue.then(() => persistOrRollBack(changes));
     writeQueue = write.catch(() => undefined);
-    updateStore(changes);
+    store.setState((records) => mergeChanges(records, changes), true);
     await write;
   }
 

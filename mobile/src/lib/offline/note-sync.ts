@@ -46,20 +46,25 @@ async function sendNote(
   }
 }
 
-async function pushNote({ api, localData }: SyncContext, id: string): Promise<void> {
-  const { notes, noteConflicts, profile } = localData;
+async function pushNote(context: SyncContext, id: string): Promise<void> {
+  const { notes, noteConflicts, profile } = context.localData;
   await notes.flushWrites();
   const note = notes.get(id);
   if (!note || note.dirtySince === null) return;
+  const { text, updatedAt, dirtySince } = note;
 
   // The device clock may have changed before or after the edit. The later of the timestamps under
   // the offset at edit time and under the current offset preserves a fresh edit in both cases.
-  const timestamp = Math.max(note.updatedAt, note.dirtySince + profile.get().clockOffsetMs);
-  const { serverNote, conflictReason } = await sendNote(api, id, note.text, timestamp);
+  const getEditTime = (): number => Math.max(updatedAt, dirtySince + profile.get().clockOffsetMs);
+  const sentEditTime = getEditTime();
+  const { serverNote, conflictReason } = await sendNote(context.api, id, text, sentEditTime);
+
+  // The response itself can correct `clockOffsetMs`, which invalidates the conflict.
+  if (conflictReason && getEditTime() > sentEditTime) return pushNote(context, id);
 
   const isSuperseded = (): boolean => notes.get(id) !== note;
   if (conflictReason && !isSuperseded()) {
-    await noteConflicts.set(id, { text: note.text, reason: conflictReason });
+    await noteConflicts.set(id, { text, reason: conflictReason });
   }
   if (!isSuperseded()) await notes.applyChanges([[id, serverNote]]);
 }

@@ -26,8 +26,14 @@ export function createSyncTask(
 
   async function pullIfRequested(): Promise<void> {
     if (!isPullRequested) return;
-    await pullChanges();
+    // Cleared first, so that a `requestPull` during this pull causes another one.
     isPullRequested = false;
+    try {
+      await pullChanges();
+    } catch (error) {
+      isPullRequested = true;
+      throw error;
+    }
   }
 
   const { requestRun } = createBackgroundTask(() => pushChanges().finally(pullIfRequested), signal);

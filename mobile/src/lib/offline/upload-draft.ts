@@ -2,19 +2,17 @@ import { parseInput } from '@whichdoor/core/api/errors';
 import { uploadInputSchema } from '@whichdoor/core/api/uploads';
 
 import type { LocalData } from './local-data';
+import { deletePhotoIfUnused } from './photo-files';
 import { EMPTY_UPLOAD_DRAFT, type Photo, type UploadDraft } from './schemas';
 import type { NewUpload, UploadQueue } from './upload-queue';
 import { UserFacingError } from '../api/failures';
 import { formatShortAddress } from '../format';
 import { preparePhoto } from '../prepare-photo';
 
-async function replaceDraftPhoto(
-  { uploadDraft, photoFiles }: LocalData,
-  photo: Photo | null,
-): Promise<void> {
-  const previousPhoto = uploadDraft.get().photo;
-  await uploadDraft.update({ photo });
-  if (previousPhoto) await photoFiles.deleteFile(previousPhoto.fileName);
+async function replaceDraftPhoto(localData: LocalData, photo: Photo | null): Promise<void> {
+  const previousPhoto = localData.uploadDraft.get().photo;
+  await localData.uploadDraft.update({ photo });
+  if (previousPhoto) await deletePhotoIfUnused(localData, previousPhoto);
 }
 
 export async function setDraftPhoto(

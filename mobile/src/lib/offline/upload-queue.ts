@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createBackgroundTask, processSequentially, type BackgroundTask } from './background-task';
+import { deletePhotoIfUnused } from './photo-files';
 import type { QueuedUpload } from './schemas';
 import type { SyncContext } from './sync-task';
 import { hasErrorCode, isPermanentError } from '../api/failures';
@@ -38,7 +39,7 @@ export function createUploadQueue(
     const upload = queuedUploads.get(id);
     if (!upload || signal.aborted) return;
     await queuedUploads.delete(id);
-    await photoFiles.deleteFile(upload.photo.fileName);
+    await deletePhotoIfUnused(localData, upload.photo);
   }
 
   async function sendPhoto(id: string, { input }: QueuedUpload, uri: string): Promise<Upload> {
