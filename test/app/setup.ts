@@ -1,0 +1,33 @@
+import { format } from 'node:util';
+
+import { setUpTests } from 'react-native-reanimated';
+
+jest.mock('@/routes', () => jest.requireActual('./route-context'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-image-manipulator', () => jest.requireActual('./fake-image-manipulator'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+setUpTests();
+
+const START_TIME = new Date('2027-03-10T15:00:00Z');
+let consoleMessages = [];
+
+for (const level of ['log', 'warn', 'error']) {
+  console[level] = (...args) => consoleMessages.push(format(...args));
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: START_TIME });
+});
+
+afterEach(() => {
+  jest.clearAllTimers();
+  const unexpectedMessages = consoleMessages;
+  consoleMessages = [];
+  expect(unexpectedMessages).toEqual([]);
+});
