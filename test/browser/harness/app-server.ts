@@ -1,19 +1,26 @@
 import { once } from 'node:events';
 import { request as sendRequest } from 'node:http';
+import type { AddressInfo } from 'node:net';
 
-import express from 'express';
+import type { TextMessage } from '@whichdoor/server/messaging/senders';
+import express, { type RequestHandler } from 'express';
 
-import { createServerData, HASH_KEY } from './server-data';
+import { createServerData, HASH_KEY, type ServerTemplate } from './server-data';
 import { API_PATH } from './web-export';
-import { startDevServer } from '../../../dev/server/dev-server';
+import { startDevServer, type DevServerConfig } from '../../../dev/server/dev-server';
 import { LOOPBACK_HOST } from '../../../dev/server/loopback';
 
-function createReverseProxy(port) {
+interface AppServerConfig extends Partial<DevServerConfig> {
+  webDirectory: string;
+  template?: ServerTemplate;
+}
+
+function createReverseProxy(port: number): RequestHandler {
   return (request, response) => {
     const { method, headers, url: path } = request;
     const upstream = sendRequest({ host: LOOPBACK_HOST, port, method, headers, path });
     upstream.on('response', (upstreamResponse) => {
-      response.writeHead(upstreamResponse.statusCode, upstreamResponse.headers);
+      response.writeHead(upstreamResponse.statusCode ?? 502, upstreamResponse.headers);
       upstreamResponse.pipe(response);
     });
     upstream.on('error', () => response.destroy());
@@ -27,9 +34,13 @@ function createReverseProxy(port) {
  * The API has its own copy of `template` (see `createDemoTemplate`), or no data without one.
  * Other properties are passed to `startDevServer`.
  */
-export async function startAppServer({ webDirectory, template, ...devServerConfig }) {
+export async function startAppServer({
+  webDirectory,
+  template,
+  ...devServerConfig
+}: AppServerConfig) {
   const { databaseUrl, mediaDirectory, deleteData } = await createServerData(template);
-  const inbox = [];
+  const inbox: TextMessage[] = [];
   const apiServer = await startDevServer({
     databaseUrl,
     mediaDirectory,
@@ -47,7 +58,7 @@ export async function startAppServer({ webDirectory, template, ...devServerConfi
   await once(webServer, 'listening');
 
   return {
-    url: `http://${LOOPBACK_HOST}:${webServer.address().port}`,
+    url: `http://${LOOPBACK_HOST}:${(webServer.address() as AddressInfo).port}`,
     apiUrl: apiServer.url,
     context: apiServer.context,
     /** Sent emails and SMS messages, newest first. */

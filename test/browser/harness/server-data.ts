@@ -10,8 +10,13 @@ import { createTestDatabase } from '../../server/database';
 /** Constant, so that the rate-limit rows in a template also apply to its copies. */
 export const HASH_KEY = 'browser-test-hash-key-of-32-characters';
 
+export interface ServerTemplate {
+  databaseName: string;
+  mediaDirectory: string;
+}
+
 /** Creates a scratch database and media directory: empty, or a copy of `template`. */
-export async function createServerData(template) {
+export async function createServerData(template?: ServerTemplate) {
   const database = await createTestDatabase(template?.databaseName).catch(
     rethrowForResource('The PostgreSQL server that DATABASE_URL names'),
   );

@@ -9,7 +9,7 @@ const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 const PREVIEW_PROJECT_DIRECTORY = new URL('../../../dev', import.meta.url);
 
 /** Writes a production build of the browser preview to `outputDirectory`, an absolute path. */
-export async function exportWebApp(outputDirectory) {
+export async function exportWebApp(outputDirectory: string) {
   const args = [EXPO_CLI_PATH, 'export', '--platform', 'web', '--output-dir', outputDirectory];
   await promisify(execFile)(process.execPath, args, {
     cwd: PREVIEW_PROJECT_DIRECTORY,
