@@ -3,14 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { LOCAL_DATABASE_URL } from '@whichdoor/server/db/database';
 import pg from 'pg';
 
-function urlOfDatabase(name) {
+function buildDatabaseUrl(name: string) {
   const url = new URL(process.env.DATABASE_URL ?? LOCAL_DATABASE_URL);
   url.pathname = name;
   return url.href;
 }
 
-async function administer(statement) {
-  const client = new pg.Client(urlOfDatabase('postgres'));
+async function runAdminStatement(statement: string) {
+  const client = new pg.Client(buildDatabaseUrl('postgres'));
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
@@ -18,26 +18,26 @@ async function administer(statement) {
 /** A copy of `templateName` (by default empty) on the server that DATABASE_URL names. */
 export async function createTestDatabase(templateName = 'template0') {
   const name = `whichdoor_test_${randomUUID().replaceAll('-', '')}`;
-  await administer(`create database ${name} encoding 'UTF8' template ${templateName}`);
+  await runAdminStatement(`create database ${name} encoding 'UTF8' template ${templateName}`);
   return {
     name,
-    url: urlOfDatabase(name),
-    drop: () => administer(`drop database ${name} with (force)`),
+    url: buildDatabaseUrl(name),
+    drop: () => runAdminStatement(`drop database ${name} with (force)`),
   };
 }
 
-/** The names of the tables in which any row, written as JSON, holds the text. */
-export async function tablesHolding(pool, text) {
+/** Returns the names of the tables with a row whose JSON form contains `text`. */
+export async function findTablesContaining(pool: pg.Pool, text: string) {
   const tables = await pool.query(
     "select tablename from pg_tables where schemaname = 'public' order by tablename",
   );
-  const holding = [];
+  const tableNames = [];
   for (const { tablename } of tables.rows) {
     const { rowCount } = await pool.query(
       `select from ${tablename} entry where strpos(to_jsonb(entry)::text, $1) > 0`,
       [text],
     );
-    if (rowCount > 0) holding.push(tablename);
+    if (rowCount > 0) tableNames.push(tablename);
   }
-  return holding;
+  return tableNames;
 }

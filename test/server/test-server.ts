@@ -18,7 +18,7 @@ import { pino } from 'pino';
 import sharp from 'sharp';
 import supertest from 'supertest';
 
-import { createTestDatabase, tablesHolding } from './database';
+import { createTestDatabase, findTablesContaining } from './database';
 import { createTestClock } from '../support/clock';
 import { propertyDetails } from '../support/properties';
 import { residentProfile } from '../support/residents';
@@ -72,7 +72,7 @@ export async function startTestServer({ options, ...overrides } = {}) {
     inbox,
     logLines,
     http: supertest(url),
-    tablesHolding: (text) => tablesHolding(db.$client, text),
+    findTablesContaining: (text) => findTablesContaining(db.$client, text),
 
     /** Starts a session without the code, for tests of everything after sign-in. */
     async addUser({ email = `${randomUUID()}@example.com`, role = 'user', pro = true } = {}) {

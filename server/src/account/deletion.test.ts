@@ -56,14 +56,14 @@ test("no table contains the user's id or address afterwards", async () => {
   await user.http.post(`/uploads/${upload.id}/approve`).send({ propertyId }).expect(200);
   await runAccountCommand(server, 'suspend', user.authSubject);
   // Fails when a new table references users and the setup above does not write to it.
-  expect(await server.tablesHolding(user.id)).toEqual(
+  expect(await server.findTablesContaining(user.id)).toEqual(
     expect.arrayContaining(await listTablesReferencingUsers()),
   );
 
   await deleteAccount(user);
 
-  expect(await server.tablesHolding(user.id)).toEqual([]);
-  expect(await server.tablesHolding(user.authSubject)).toEqual([]);
+  expect(await server.findTablesContaining(user.id)).toEqual([]);
+  expect(await server.findTablesContaining(user.authSubject)).toEqual([]);
 });
 
 test('sessions on other devices end', async () => {
@@ -121,7 +121,7 @@ describe('a published map', () => {
   });
 
   test('no longer references its upload', async () => {
-    expect(await server.tablesHolding(upload.id)).toEqual([]);
+    expect(await server.findTablesContaining(upload.id)).toEqual([]);
   });
 });
 

@@ -99,13 +99,13 @@ describe('codes', () => {
   test('neither code, token nor IP address is stored or logged', async () => {
     await askForCode().set('X-Forwarded-For', '192.0.2.77').expect(204);
     const code = latestCode(server.inbox);
-    expect(await server.tablesHolding(email)).toEqual([]);
-    expect(await server.tablesHolding(`"${code}"`)).toEqual([]);
+    expect(await server.findTablesContaining(email)).toEqual([]);
+    expect(await server.findTablesContaining(`"${code}"`)).toEqual([]);
 
     const { token } = (await signIn(code).expect(200)).body;
-    expect(await server.tablesHolding(email)).toEqual(['users']);
+    expect(await server.findTablesContaining(email)).toEqual(['users']);
     for (const secret of [token, '192.0.2.77']) {
-      expect(await server.tablesHolding(secret)).toEqual([]);
+      expect(await server.findTablesContaining(secret)).toEqual([]);
       expect(server.logLines.join()).not.toContain(secret);
     }
   });

@@ -113,7 +113,7 @@ describe('an approval whose last statement fails', () => {
     await rejectInserts(server, 'decisions');
     await approveUpload(moderator, upload, { newProperty }).expect(500);
 
-    expect(await server.tablesHolding('Rollback Villas')).toEqual([]);
+    expect(await server.findTablesContaining('Rollback Villas')).toEqual([]);
   });
 
   test('leaves no files', async () => {

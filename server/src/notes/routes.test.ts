@@ -41,7 +41,7 @@ describe('a tombstone', () => {
     await putNote('Code 7731 at the north gate');
     await deleteNote();
 
-    expect(await server.tablesHolding('north gate')).toEqual([]);
+    expect(await server.findTablesContaining('north gate')).toEqual([]);
   });
 
   test('overrides an older edit even if the server never had the note', async () => {
