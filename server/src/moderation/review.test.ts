@@ -1,5 +1,9 @@
-import { rejectInserts } from '@whichdoor/test/server/fault-injection';
-import { listMediaFiles, queryRows } from '@whichdoor/test/server/inspection';
+import { lockTable, rejectInserts } from '@whichdoor/test/server/fault-injection';
+import {
+  listMediaFiles,
+  queryRows,
+  waitForBlockedQueries,
+} from '@whichdoor/test/server/inspection';
 import {
   countStatuses,
   createUpload,
@@ -41,9 +45,18 @@ async function getMaps() {
 }
 
 describe('two moderators at once', () => {
+  /** Blocks the last statement of each request until all of their transactions are open. */
+  async function sendOverlappingRequests(requests) {
+    const unlockTable = await lockTable(server, 'decisions');
+    const responses = Promise.all(requests);
+    await waitForBlockedQueries(server, requests.length);
+    await unlockTable();
+    return responses;
+  }
+
   test('approving one upload publish one map', async () => {
     const filesBefore = await listMediaFiles(server);
-    const responses = await Promise.all([
+    const responses = await sendOverlappingRequests([
       approveUpload(moderator, upload),
       approveUpload(otherModerator, upload),
     ]);
@@ -54,7 +67,7 @@ describe('two moderators at once', () => {
   });
 
   test('approving and rejecting one upload apply one decision', async () => {
-    const [approval, rejection] = await Promise.all([
+    const [approval, rejection] = await sendOverlappingRequests([
       approveUpload(moderator, upload),
       rejectUpload(otherModerator, upload),
     ]);
@@ -66,7 +79,7 @@ describe('two moderators at once', () => {
   test('creating the same property create it once', async () => {
     const otherUpload = await createUpload(driver, { propertyId });
     const approval = { newProperty: propertyDetails() };
-    const responses = await Promise.all([
+    const responses = await sendOverlappingRequests([
       approveUpload(moderator, upload, approval),
       approveUpload(otherModerator, otherUpload, approval),
     ]);
