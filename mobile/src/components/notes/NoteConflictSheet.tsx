@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button, CopyButton, Sheet, Text } from '@/components/ui';
+import { AlertSheet, Button, CopyButton, Text } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
 import { useRecords } from '@/hooks/useLocalData';
 import type { NoteConflict } from '@/lib/offline/schemas';
@@ -23,7 +23,7 @@ export function NoteConflictSheet(): ReactNode {
   }
 
   return (
-    <Sheet
+    <AlertSheet
       title={hasText ? "Your note wasn't saved" : "Your note wasn't deleted"}
       onClose={() => setDeferredConflicts([...deferredConflicts, conflict])}
     >
@@ -43,6 +43,6 @@ export function NoteConflictSheet(): ReactNode {
         label={hasText ? 'Discard my text' : 'OK'}
         onPress={deleteConflict}
       />
-    </Sheet>
+    </AlertSheet>
   );
 }

@@ -17,7 +17,7 @@ export { RoundButton } from './RoundButton';
 export { ScalingPressable } from './ScalingPressable';
 export { Screen, ScrollScreen } from './Screen';
 export { SearchField } from './SearchField';
-export { Sheet } from './Sheet';
+export { AlertSheet, Sheet } from './Sheet';
 export { SubmitButton } from './SubmitButton';
 export { Tag } from './Tag';
 export { Text } from './Text';
