@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getErrorMessage } from '@/lib/api/failures';
 import { usePalette } from '@/theme/palette';
 import { TONES, type Tone } from '@/theme/tokens';
@@ -16,6 +17,7 @@ interface NoticeProps extends PropsWithChildren {
 
 export function Notice({ tone, icon, message, children }: NoticeProps): ReactNode {
   const { foreground, background } = TONES[tone];
+  useAnnouncement(tone === 'danger' ? message : undefined);
   return (
     <View
       className="gap-2 rounded-control px-3.5 py-3"

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePalette } from '@/theme/palette';
 
 import { BaseInput, type BaseInputProps } from './BaseInput';
@@ -19,6 +20,7 @@ export function TextField({ label, error, hint, className, ...props }: TextField
   const palette = usePalette();
   const defaultBorderColor = isFocused ? palette.accent : palette.border;
   const helperText = error ?? hint;
+  useAnnouncement(error);
 
   return (
     <View className={clsx('gap-1.5', className)}>
