@@ -9,6 +9,8 @@ import { useSession } from '@/hooks/useSession';
 
 // The back-swipe gesture is disabled because it conflicts with panning the map.
 const VIEWER_OPTIONS = { animation: 'fade', gestureEnabled: false } as const;
+// iOS 26 extends the back swipe to the whole screen, where it conflicts with paging the maps.
+const DETAIL_OPTIONS = { fullScreenGestureEnabled: false };
 
 function AccountStack(): ReactNode {
   const hasPro = useProfile().hasPro === true;
@@ -18,7 +20,7 @@ function AccountStack(): ReactNode {
     <Stack screenOptions={useStackOptions()}>
       <Stack.Protected guard={hasPro}>
         <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
-        <Stack.Screen name="property/[id]/index" />
+        <Stack.Screen name="property/[id]/index" options={DETAIL_OPTIONS} />
         <Stack.Screen name="property/[id]/map" options={VIEWER_OPTIONS} />
         <Stack.Screen name="property/[id]/note" />
         <Stack.Screen name="property/[id]/survey" />
