@@ -35,6 +35,7 @@ export const DraggablePin = memo(function DraggablePin({
 
   const tap = Gesture.Tap().runOnJS(true).onStart(selectPin);
   const drag = Gesture.Pan()
+    .withTestId(`pin-drag-${index}`)
     .onUpdate(({ translationX, translationY }) => {
       const start = projectPoint(layout, getCamera(), pin);
       const point = unprojectPoint(layout, getCamera(), {
