@@ -1,6 +1,6 @@
 import type { SearchDocument } from './document';
-import { findPhraseMatches, getMatchedTokens, type PhraseMatch } from './phrase-match';
-import { isGeneric, isSignificant, type Query, type QueryToken } from './query';
+import { findPhraseMatches, type PhraseMatch } from './phrase-match';
+import { isSignificant, isSingleGenericWord, type Query, type QueryToken } from './query';
 import { findStreetMatches, type StreetMatch } from './street-match';
 import { isKeyword } from './tokenizer';
 
@@ -38,7 +38,7 @@ const FIELD_WEIGHTS: Record<Field, number> = {
   name: 1,
   street: 0.85,
   houseNumber: 0.8,
-  city: 0.85,
+  city: 0.87,
   region: 0.5,
   zip: 0.8,
   nameRemainder: 0.7,
@@ -46,7 +46,7 @@ const FIELD_WEIGHTS: Record<Field, number> = {
 const ADDRESS_WEIGHT = 1;
 /** Proportional to the score, so that splitting a query across fields earns no extra bonus. */
 const ANCHORED_BONUS_FACTOR = 0.08;
-const COMPLETE_BONUS = 0.1;
+const COMPLETE_BONUS = 0.05;
 const GENERIC_BONUS_FACTOR = 0.02;
 const TRAILING_CITY_PRIORITY = 0.5;
 
@@ -54,24 +54,22 @@ function includesHouseNumber(match: PhraseMatch | StreetMatch): boolean {
   return 'houseNumberDifference' in match && match.houseNumberDifference !== undefined;
 }
 
-function getPhraseBonus(match: PhraseMatch, tokens: QueryToken[]): number {
+function getPhraseBonus(match: PhraseMatch, query: Query): number {
   const anchoredBonus = match.startsField ? match.score * ANCHORED_BONUS_FACTOR : 0;
   const bonus = anchoredBonus + (match.coversField ? COMPLETE_BONUS : 0);
   // For "park", a nearby Sunset Park must outrank a more distant Park Apartments.
-  return getMatchedTokens(tokens, match).every(isGeneric) ? bonus * GENERIC_BONUS_FACTOR : bonus;
+  return isSingleGenericWord(query) ? bonus * GENERIC_BONUS_FACTOR : bonus;
 }
 
-function createAssignments(
-  field: Field,
-  matches: PhraseMatch[],
-  tokens: QueryToken[],
-): Assignment[] {
+function createAssignments(field: Field, matches: PhraseMatch[], query: Query): Assignment[] {
   return matches.map((match) => {
     const weight = includesHouseNumber(match) ? ADDRESS_WEIGHT : FIELD_WEIGHTS[field];
-    const score = (match.score + getPhraseBonus(match, tokens)) * weight;
+    const score = (match.score + getPhraseBonus(match, query)) * weight;
     // After other keywords, "Howard" is the city, even if the property's name contains it too.
     const isTrailingCity =
-      field === 'city' && match.isComplete && tokens.slice(0, match.queryStart).some(isSignificant);
+      field === 'city' &&
+      match.isComplete &&
+      query.tokens.slice(0, match.queryStart).some(isSignificant);
     return { field, match, score, priority: score + (isTrailingCity ? TRAILING_CITY_PRIORITY : 0) };
   });
 }
@@ -101,13 +99,13 @@ function findAssignments(
   );
   const regionMatches = regions.flatMap((region) => findPhraseMatches(tokens, region));
   return [
-    ...createAssignments('street', findStreetMatches(tokens, street), tokens),
-    ...createAssignments('name', nameMatches, tokens),
-    ...createAssignments('nameRemainder', nameMatches, tokens),
-    ...createAssignments('houseNumber', houseNumberMatches, tokens),
-    ...createAssignments('city', findPhraseMatches(tokens, city), tokens),
-    ...createAssignments('region', filterQualifiers(regionMatches, query), tokens),
-    ...createAssignments('zip', filterQualifiers(findPhraseMatches(tokens, zip), query), tokens),
+    ...createAssignments('street', findStreetMatches(tokens, street), query),
+    ...createAssignments('name', nameMatches, query),
+    ...createAssignments('nameRemainder', nameMatches, query),
+    ...createAssignments('houseNumber', houseNumberMatches, query),
+    ...createAssignments('city', findPhraseMatches(tokens, city), query),
+    ...createAssignments('region', filterQualifiers(regionMatches, query), query),
+    ...createAssignments('zip', filterQualifiers(findPhraseMatches(tokens, zip), query), query),
   ];
 }
 

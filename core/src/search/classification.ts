@@ -1,7 +1,6 @@
 import {
   countExtraTokens,
   getExtraTokenAfter,
-  getExtraTokenBefore,
   isCompleteOrPrefix,
   isExtraToken,
   type Alignment,
@@ -11,6 +10,7 @@ import { detectLocalityConflict, matchesLocality } from './locality';
 import { getMatchedTokens, type PhraseMatch } from './phrase-match';
 import { isGeneric, isSignificant } from './query';
 import { MAX_NEARBY_DIFFERENCE, type StreetMatch } from './street-match';
+import { isKeyword } from './tokenizer';
 
 /** A `nearbyAddress` would be `full` but for a small difference in the house number. */
 export type MatchClass = 'full' | 'nearbyAddress' | 'partial' | 'none';
@@ -37,8 +37,9 @@ function hasExtraNameSuffix(alignment: Alignment, { queryEnd }: PhraseMatch): bo
   const next = tokens[nextIndex];
   if (!isExtraToken(alignment, next)) return false;
   // A single digit is probably a phase, and a longer number a unit.
-  if (/\d/.test(next.normalized))
-    {return next.numeralKind === 'roman' || next.normalized.length === 1;}
+  if (/\d/.test(next.normalized)) {
+    return next.numeralKind === 'roman' || next.normalized.length === 1;
+  }
   const endsWithApartments = tokens
     .slice(queryEnd - 1, nextIndex)
     .some(({ normalized }) => normalized === APARTMENTS);
@@ -46,12 +47,23 @@ function hasExtraNameSuffix(alignment: Alignment, { queryEnd }: PhraseMatch): bo
   return !endsWithApartments && !endsClause;
 }
 
-/** True for "Sunset Park Place" and "500 Park Place" against Park Place; false after "Ana Diaz". */
+/**
+ * True for "Sunset Park Place", "Reserve at Park Place" and "500 Park Place" against Park Place.
+ * Two extra words, as in "Ana Diaz Park Place", are more likely the customer's name.
+ */
 function hasExtraNamePrefix(alignment: Alignment, name: PhraseMatch): boolean {
-  const previous = getExtraTokenBefore(alignment, name);
-  if (!previous) return false;
+  const { tokens } = alignment.query;
+  let previousIndex = name.queryStart - 1;
+  while (tokens[previousIndex]?.role === 'stopWord') previousIndex -= 1;
+  const previous = tokens[previousIndex];
+  const startsClause = tokens
+    .slice(previousIndex + 1, name.queryStart + 1)
+    .some((token) => token.startsClause);
+  if (startsClause || !isExtraToken(alignment, previous)) return false;
+  if (countExtraTokens(alignment) === 1) return true;
+  if (previousIndex < name.queryStart - 1) return false;
   if (previous.numeralKind || DIRECTIONS.has(previous.normalized)) return true;
-  return alignment.unmatchedKeywords.length === 1 || countSignificantTokens(alignment, name) === 1;
+  return countSignificantTokens(alignment, name) === 1;
 }
 
 /** A query with no unit whose keywords all match filters a list; it is not a delivery address. */
@@ -76,11 +88,23 @@ function isWeakNameMatch({ query }: Alignment, name: PhraseMatch): boolean {
   const tokens = getMatchedTokens(query.tokens, name);
   const words = tokens.filter((token) => isSignificant(token) && !token.numeralKind);
   if (words.length === 0) return true;
-  return tokens.length === 1 && (name.typoCount > 0 || tokens.every(isGeneric));
+  const isSingleWord =
+    tokens.filter(isKeyword).length === 1 && tokens.at(-1)?.normalized !== APARTMENTS;
+  return isSingleWord && (name.typoCount > 0 || tokens.every(isGeneric));
+}
+
+/** Whether the address at `addressIndex` includes the document's street, city or ZIP. */
+function matchesAddressField(
+  { query, street, city, zip }: Alignment,
+  addressIndex: number,
+): boolean {
+  return [street, city, zip].some(
+    (match) => match && match.queryStart >= addressIndex && isCompleteOrPrefix(match, query),
+  );
 }
 
 function isSameName(alignment: Alignment, name: PhraseMatch): boolean {
-  const { query, unmatchedKeywords, street } = alignment;
+  const { query, unmatchedKeywords } = alignment;
   if (name.isAmbiguous) return false;
   if (hasExtraNamePrefix(alignment, name) || hasExtraNameSuffix(alignment, name)) return false;
   if (isWeakNameMatch(alignment, name) && unmatchedKeywords.length > 0) return false;
@@ -89,7 +113,7 @@ function isSameName(alignment: Alignment, name: PhraseMatch): boolean {
   if (addressIndex < name.queryStart) return false;
   // A complex can have addresses on several streets, but then a second field must match too.
   if (addressIndex >= name.queryEnd) {
-    return name.isComplete && (matchesLocality(alignment) || isCompleteOrPrefix(street, query));
+    return name.isComplete && matchesAddressField(alignment, addressIndex);
   }
   return name.isComplete || isPartialNameSufficient(alignment, name);
 }
@@ -140,7 +164,8 @@ export function classifyMatch(alignment: Alignment, isNearDriver: boolean): Matc
     isLocalityCompatible(alignment, street, isNearDriver);
   const houseNumberDifference = (isOnStreet ? street.houseNumberDifference : undefined) ?? Infinity;
   if (houseNumberDifference === 0 || isSameArea(alignment)) return 'full';
-  if (isOnStreet && hasDetachedHouseNumber(alignment)) return 'full';
+  const hasAddressFormat = alignment.query.addressIndex !== undefined;
+  if (isOnStreet && !hasAddressFormat && hasDetachedHouseNumber(alignment)) return 'full';
   if (name && isSameName(alignment, name) && isLocalityCompatible(alignment, name, isNearDriver)) {
     return 'full';
   }

@@ -41,6 +41,9 @@ export const STREET_TYPES = parseWordSet(`
   alley avenue boulevard bypass causeway circle court cove crescent drive expressway freeway
   highway lane loop parkway pike place plaza road square street terrace trail turnpike way`);
 
+/** These can precede the street name: "Avenue F", "Highway 67", "Calle Luna". */
+export const LEADING_STREET_TYPES = parseWordSet('avenue calle camino highway paseo route via');
+
 export const APARTMENTS = 'apartments';
 
 /** Adding or omitting one of these does not change which property a text refers to. */

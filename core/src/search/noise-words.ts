@@ -19,7 +19,7 @@ const NOISE_WORDS = parseWordSet(`
   who with would www you youll your youre
   dejar direccion en entregar favor gracias hola para por puerta timbre vivo`);
 
-/** These also occur in names, so the next token decides: "gate code" is noise, "Oak Gate" is not. */
+/** These also occur in names, so adjacent tokens decide: "gate code" is noise, "Oak Gate" is not. */
 const CONTEXTUAL_NOISE_WORDS = parseWordSet(`
   back bell black blue brown building care corner front garage gate green ground home house last
   lower parking red side top upper white will yellow`);
@@ -35,7 +35,8 @@ export function isNoiseToken(token: Token, index: number, tokens: Token[]): bool
   if (!next && UNIT_DESIGNATORS.some((word) => word.startsWith(token.raw))) return index > 0;
   if (token.numeralKind === 'ordinal') return COUNTED_NOUNS.has(next?.normalized ?? '');
   if (!CONTEXTUAL_NOISE_WORDS.has(token.normalized)) return false;
-  if (!next || next.startsClause) return token.startsClause && tokens.length > 1;
+  const followsNoise = NOISE_WORDS.has(tokens[index - 1]?.raw ?? '');
+  if (!next || next.startsClause) return followsNoise || (token.startsClause && tokens.length > 1);
   return (
     next.numeralKind === 'cardinal' ||
     CONTEXTUAL_NOISE_WORDS.has(next.normalized) ||

@@ -29,6 +29,12 @@ interface MatchStep {
   fieldCount: number;
 }
 
+/** Returns the longest spelling of `token` that `text` starts with. */
+function findLeadingSpelling(text: string, { normalized, raw }: Token): string | undefined {
+  const longestFirst = raw.length > normalized.length ? [raw, normalized] : [normalized, raw];
+  return longestFirst.find((spelling) => text.startsWith(spelling));
+}
+
 /** Strips consecutive `tokens`, from index `start`, off the front of `compound`. */
 function consumeTokens(
   compound: string,
@@ -38,8 +44,8 @@ function consumeTokens(
   let remainder = compound;
   let count = 0;
   for (let token = tokens[start]; token && remainder; token = tokens[start + count]) {
-    const spelling = remainder.startsWith(token.normalized) ? token.normalized : token.raw;
-    if (!remainder.startsWith(spelling) || /^\d/.test(spelling)) break;
+    const spelling = findLeadingSpelling(remainder, token);
+    if (!spelling || /^\d/.test(spelling)) break;
     remainder = remainder.slice(spelling.length);
     count += 1;
   }
@@ -133,7 +139,8 @@ function extendMatch(
       phrase.typoCount += step.match.isTypo ? 1 : 0;
       phrase.isAmbiguous ||= step.match.isAmbiguous;
       endsInPrefix = step.match.isPrefix && field[fieldIndex - 1]?.role === 'keyword';
-    } else if (!isKeyword(token)) queryIndex += 1;
+    } else if (token.role === 'unit' && field[fieldIndex]?.role === 'stopWord') fieldIndex += 1;
+    else if (!isKeyword(token)) queryIndex += 1;
     else if (isOptional(field[fieldIndex])) fieldIndex += 1;
     else break;
   }

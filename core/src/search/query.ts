@@ -1,4 +1,4 @@
-import { APARTMENTS, GENERIC_WORDS, STREET_TYPES } from './lexicon';
+import { APARTMENTS, GENERIC_WORDS, LEADING_STREET_TYPES, STREET_TYPES } from './lexicon';
 import { isNoiseToken } from './noise-words';
 import { isKeyword, tokenizeText, type Token } from './tokenizer';
 
@@ -15,12 +15,19 @@ export interface Query {
   addressIndex: number | undefined;
 }
 
+/** Bounds the cost of a query. Prose of the maximum search length has about this many tokens. */
+const MAX_QUERY_TOKENS = 70;
+const MAX_LOOKUP_TOKENS = 8;
 const MAX_STREET_TOKENS = 6;
-const TOKEN_WEIGHTS = { optional: 0.03, noise: 0.6, generic: 0.7, distinctive: 1 };
+const TOKEN_WEIGHTS = { optional: 0.01, noise: 0.6, generic: 0.7, distinctive: 1 };
 
 function startsAddress(token: Token, index: number, tokens: Token[]): boolean {
   if (token.numeralKind !== 'cardinal' || !isKeyword(token)) return false;
   const following = tokens.slice(index + 1, index + 1 + MAX_STREET_TOKENS);
+  const [first] = following;
+  if (first && !first.startsClause && LEADING_STREET_TYPES.has(first.normalized)) {
+    return following.length > 2;
+  }
   const typeIndex = following.findIndex(
     (next, offset) => offset > 0 && STREET_TYPES.has(next.normalized),
   );
@@ -50,7 +57,7 @@ function toQueryToken(token: Token, index: number, tokens: Token[]): QueryToken 
 }
 
 export function parseQuery(text: string): Query {
-  const tokens = tokenizeText(text).map(toQueryToken);
+  const tokens = tokenizeText(text).slice(0, MAX_QUERY_TOKENS).map(toQueryToken);
   const addressIndex = tokens.findIndex(startsAddress);
   return {
     tokens,
@@ -65,7 +72,11 @@ export function isSignificant(token: QueryToken): boolean {
 }
 
 export function isGeneric(token: Token): boolean {
-  return !isKeyword(token) || GENERIC_WORDS.has(token.normalized);
+  return GENERIC_WORDS.has(token.normalized);
+}
+
+export function isSingleGenericWord({ keywords }: Query): boolean {
+  return keywords.length === 1 && keywords.every(isGeneric);
 }
 
 /** Returns the score of an exact match of `token`: a coarse inverse document frequency. */
@@ -74,6 +85,11 @@ export function getTokenWeight(token: QueryToken): number {
   // A final "a" or "to" may be the prefix of a distinctive word.
   if (token.isNoise && !token.isLast) return TOKEN_WEIGHTS.noise;
   return isGeneric(token) ? TOKEN_WEIGHTS.generic : TOKEN_WEIGHTS.distinctive;
+}
+
+/** Returns the few longest of `tokens`, which are the most selective in the index. */
+export function getLongestTokens(tokens: QueryToken[]): QueryToken[] {
+  return [...tokens].sort((a, b) => b.raw.length - a.raw.length).slice(0, MAX_LOOKUP_TOKENS);
 }
 
 export function hasZipFormat(token: Token): boolean {

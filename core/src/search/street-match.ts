@@ -23,10 +23,16 @@ export const MAX_NEARBY_DIFFERENCE = 150;
 const EXACT_HOUSE_NUMBER_SCORE = 1.1;
 const JOINED_HOUSE_NUMBER_SCORE = 1;
 const EXTRA_DIRECTION_SCORE = 0.2;
+const OPPOSITE_SIDE_PENALTY = 0.15;
+const MISSING_DIRECTION_PENALTY = 0.01;
+const ROUTE_TYPES = new Set(['highway', 'route']);
 
 function scoreHouseNumber(difference: number): number {
   if (difference === 0) return EXACT_HOUSE_NUMBER_SCORE;
-  return difference > MAX_NEARBY_DIFFERENCE ? 0 : 0.9 - (0.5 * difference) / (difference + 40);
+  if (difference > MAX_NEARBY_DIFFERENCE) return 0;
+  // Odd and even numbers are on opposite sides of a street, so rarely in one complex.
+  const parityPenalty = difference % 2 === 0 ? 0 : OPPOSITE_SIDE_PENALTY;
+  return 0.9 - (0.5 * difference) / (difference + 40) - parityPenalty;
 }
 
 /** Extends `street` over the next query token if that matches `token`. Returns whether it did. */
@@ -63,6 +69,15 @@ function isAddressInfix(token: Token | undefined): boolean {
   return token !== undefined && (!isKeyword(token) || /^([a-z]|dr)$/.test(token.raw));
 }
 
+function canBeHouseNumber(query: QueryToken[], index: number, street: StreetMatch): boolean {
+  const token = query[index];
+  if (token?.numeralKind !== 'cardinal') return false;
+  const isRouteNumber = !token.startsClause && ROUTE_TYPES.has(query[index - 1]?.normalized ?? '');
+  // "12, Elm St" is an address, but "78745, gate" is not.
+  const endsClause = query[index + 1]?.startsClause && !street.hasType;
+  return !isRouteNumber && !endsClause;
+}
+
 function consumeHouseNumber(
   street: StreetMatch,
   query: QueryToken[],
@@ -71,7 +86,7 @@ function consumeHouseNumber(
   let index = street.queryStart - 1;
   while (isAddressInfix(query[index])) index -= 1;
   const token = query[index];
-  if (token?.numeralKind !== 'cardinal') return;
+  if (!token || !canBeHouseNumber(query, index, street)) return;
 
   const joined = joinDigitGroups(query, index).find(
     ({ value }) => String(value) === houseNumber?.normalized,
@@ -108,11 +123,12 @@ export function findStreetMatches(
       missingDirections: directions,
     });
     consumeLeadingDirection(street, query);
-    consumeHouseNumber(street, query, houseNumber);
     street.hasType = consumeNextToken(street, query, type);
+    consumeHouseNumber(street, query, houseNumber);
     street.missingDirections = street.missingDirections.filter(
       (direction) => !consumeNextToken(street, query, direction),
     );
+    street.score -= street.missingDirections.length * MISSING_DIRECTION_PENALTY;
     return street;
   });
   return streets.filter((street) => !isBareNumber(street, query));

@@ -18,7 +18,9 @@ export interface Token {
 type Replacement = [pattern: RegExp, replacement: string];
 
 const NORMALIZATIONS: Replacement[] = [
-  [/[\u0300-\u036f\u00ad'’‘`]/g, ''],
+  // Combining accents, invisible formatting characters and apostrophes.
+  [/[\u0300-\u036f\p{Cf}'’‘`]/gu, ''],
+  [/ {2,}/g, ' '],
   // Percent-encoded punctuation in a map link.
   [/%(2c|0a)/g, ','],
   [/%[23][\da-f]/g, ' '],
@@ -27,7 +29,7 @@ const NORMALIZATIONS: Replacement[] = [
   [/\b(\d{5})-?\d{4}\b/g, '$1'],
   // "N.W." and "North West" are one token each; "CA94115" is two.
   [/\b([a-z])\.(?=[a-z]\b)/g, '$1'],
-  [/\b(north|south)[ -](east|west)\b/g, '$1$2'],
+  [/\b(north|south)[ -](east|west)\b(?! (st|street|ave|avenue)\b)/g, '$1$2'],
   [/([a-z]{2})(\d{3})/g, '$1 $2'],
   // The fraction in "12 1/2 Elm St".
   [/(\d) ?1[/\u2044]2\b/g, '$1'],

@@ -12,6 +12,10 @@ import { searchEntries } from '../db/schema/search';
 
 export type CandidateRow = PropertyDetails & { id: string; hasMap: boolean };
 
+interface LookupQuery {
+  execute(values: { filters: string[]; point?: string }): Promise<CandidateRow[]>;
+}
+
 /** Bounds the rows that one filter reads in order to pick the nearest. */
 const MAX_SCANNED_ROWS = 1000;
 
@@ -23,8 +27,13 @@ export const CANDIDATE_COLUMNS = { id, name, street, city, region, postalCode, l
 
 const DISTANCE = sql`spot <-> ${sql.placeholder('point')}::point`;
 
+/** Inlines `rowCount`: with a parameter, PostgreSQL would replan the statement on every call. */
+function buildLimitClause(rowCount: number): SQL {
+  return sql`limit ${rowCount}`.inlineParams();
+}
+
 /** The executor is lazy, so it skips the filters that remain once `totalLimit` is reached. */
-function buildLookupCondition(ordering: SQL = sql.empty()): SQL {
+function buildLookupCondition({ filterLimit, totalLimit, position }: IndexLookup): SQL {
   const ids = sql`
     select property_id
     from cast(${sql.placeholder('filters')} as tsquery[]) as filters,
@@ -33,41 +42,42 @@ function buildLookupCondition(ordering: SQL = sql.empty()): SQL {
         select property_id
         from (
           select * from ${searchEntries} where terms @@ filters[filter_index]
-          limit ${sql.raw(String(MAX_SCANNED_ROWS))}
+          ${buildLimitClause(MAX_SCANNED_ROWS)}
         ) as scanned
         where not terms @@ any (filters[:filter_index - 1])
-        ${ordering}
-        limit ${sql.placeholder('filterLimit')}
+        ${position ? sql`order by ${DISTANCE}` : sql.empty()}
+        ${buildLimitClause(filterLimit)}
       ) as matches
-    limit ${sql.placeholder('totalLimit')}`;
+    ${buildLimitClause(totalLimit)}`;
   return sql`${id} = any (array(${ids}))`;
 }
 
-const getUnorderedLookupQuery = preparedOnce((db) =>
-  db
-    .select(CANDIDATE_COLUMNS)
-    .from(properties)
-    .where(buildLookupCondition())
-    .prepare('search_lookup'),
-);
+const lookupQueriesByName = new Map<string, (db: Database) => LookupQuery>();
 
-const getNearestLookupQuery = preparedOnce((db) =>
-  db
-    .select(CANDIDATE_COLUMNS)
-    .from(properties)
-    .where(buildLookupCondition(sql`order by ${DISTANCE}`))
-    .prepare('search_lookup_nearest'),
-);
+/** Returns the prepared statement for the limits and the ordering of `lookup`. */
+function getLookupQuery(db: Database, lookup: IndexLookup): LookupQuery {
+  const ordering = lookup.position ? 'nearest' : 'unordered';
+  const statementName = `search_${ordering}_${lookup.filterLimit}_${lookup.totalLimit}`;
+  const getQuery =
+    lookupQueriesByName.get(statementName) ??
+    preparedOnce((database) =>
+      database
+        .select(CANDIDATE_COLUMNS)
+        .from(properties)
+        .where(buildLookupCondition(lookup))
+        .prepare(statementName),
+    );
+  lookupQueriesByName.set(statementName, getQuery);
+  return getQuery(db);
+}
 
-export async function findCandidates(
-  db: Database,
-  { filters, position, ...limits }: IndexLookup,
-): Promise<CandidateRow[]> {
+export async function findCandidates(db: Database, lookup: IndexLookup): Promise<CandidateRow[]> {
+  const { filters, position } = lookup;
   if (filters.length === 0) return [];
-  const values = { filters: filters.map(toTsquery), ...limits };
-  return position
-    ? getNearestLookupQuery(db).execute({ ...values, point: toMercatorPoint(position) })
-    : getUnorderedLookupQuery(db).execute(values);
+  return getLookupQuery(db, lookup).execute({
+    filters: filters.map(toTsquery),
+    point: position && toMercatorPoint(position),
+  });
 }
 
 export async function findNearest(

@@ -11,5 +11,6 @@ export function toTsvector(terms: Iterable<string>): string {
 
 /** `filter` must be satisfiable. */
 export function toTsquery(filter: TermFilter): string {
-  return filter.map((terms) => `(${Array.from(new Set(terms), quoteLexeme).join('|')})`).join('&');
+  const clauses = filter.map((terms) => `(${Array.from(new Set(terms), quoteLexeme).join('|')})`);
+  return [...new Set(clauses)].join('&');
 }

@@ -31,7 +31,8 @@ const getSimilarWordsQuery = preparedOnce((db) =>
     .select({
       words: sql<string[]>`array(select word from ${searchWords} where typo_keys @@ keys)`,
     })
-    .from(sql`unnest(${sql.placeholder('typoKeys')}::tsquery[]) as keys`)
+    // The subquery hides the array's length from the planner, which lets it reuse one plan.
+    .from(sql`unnest((select ${sql.placeholder('typoKeys')}::tsquery[])) as keys`)
     .prepare('search_similar_words'),
 );
 
@@ -39,7 +40,6 @@ export async function findCorrections(db: Database, query: Query): Promise<Corre
   const tokens = getCorrectableTokens(query);
   const typoKeys = tokens.map(({ raw }) => toTsquery([getTypoKeys(raw)]));
   const rows = await getSimilarWordsQuery(db).execute({ typoKeys });
-  return new Map(
-    tokens.map((token, index) => [token, selectCorrections(token, rows[index]?.words ?? [])]),
-  );
+  const similarWords = rows.map(({ words }) => words);
+  return selectCorrections(tokens, similarWords);
 }

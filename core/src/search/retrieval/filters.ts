@@ -1,8 +1,16 @@
 import type { Corrections } from './corrections';
-import { BLOCK_SIZE, toAddressTerm, toBlockTerm, toCityTerm, toNameTerm } from './terms';
+import {
+  BLOCK_SIZE,
+  MAX_NAME_PREFIX_LENGTH,
+  toAddressTerm,
+  toBlockTerm,
+  toCityTerm,
+  toNamePrefixTerm,
+  toNameTerm,
+} from './terms';
 import { joinDigitGroups, parseHouseNumbers } from '../house-numbers';
 import { DIRECTIONS } from '../lexicon';
-import { hasZipFormat, isSignificant, type QueryToken } from '../query';
+import { getLongestTokens, hasZipFormat, isSignificant, type QueryToken } from '../query';
 import { joinTokens } from '../tokenizer';
 
 /**
@@ -16,6 +24,7 @@ interface AddressKey {
   streetKey: string;
 }
 
+export const MAX_NAME_TOKENS = 6;
 const MAX_CITY_TOKENS = 3;
 const MAX_STREET_NAME_TOKENS = 4;
 const MAX_HOUSE_NUMBERS = 8;
@@ -47,12 +56,19 @@ function getNgrams(tokens: QueryToken[], minLength: number, maxLength: number): 
   );
 }
 
-/** Requires each of `keywords`, alone or concatenated with an adjacent one. */
+/** A name or a city rarely has more than one noise word, as in "Our Lady" or "Front Royal". */
+function isMostlySignificant(ngram: QueryToken[]): boolean {
+  const significantCount = ngram.filter(isSignificant).length;
+  return significantCount > 0 && significantCount >= ngram.length - 1;
+}
+
+/** Requires each of the longest `keywords`, alone or concatenated with an adjacent one. */
 export function buildAllKeywordsFilter(
   keywords: QueryToken[],
   corrections?: Corrections,
 ): TermFilter {
-  return keywords.map((keyword, index) => {
+  return getLongestTokens(keywords).map((keyword) => {
+    const index = keywords.indexOf(keyword);
     const bigrams = getNgrams(keywords.slice(Math.max(0, index - 1), index + 2), 2, 2);
     const compounds = bigrams
       .filter((bigram) => !bigram.every(({ numeralKind }) => numeralKind))
@@ -61,15 +77,32 @@ export function buildAllKeywordsFilter(
   });
 }
 
+/** Requires a complete name that equals `keywords`. */
+export function buildNameFilter(keywords: QueryToken[], corrections?: Corrections): TermFilter {
+  return [getKeyVariants(keywords, corrections).map(toNameTerm)];
+}
+
+/** Requires a name that starts with `keywords`. */
+export function buildNamePrefixFilter(
+  keywords: QueryToken[],
+  corrections?: Corrections,
+): TermFilter {
+  const prefixTerms = getKeyVariants(keywords, corrections).map(toNamePrefixTerm);
+  const isTruncated = keywords.length > 1 && joinTokens(keywords).length > MAX_NAME_PREFIX_LENGTH;
+  return isTruncated
+    ? [prefixTerms, ...buildAllKeywordsFilter(keywords, corrections)]
+    : [prefixTerms];
+}
+
 /** Requires a complete name that equals an n-gram of `minLength` to `maxLength` keywords. */
-export function buildNameFilter(
+export function buildEmbeddedNameFilter(
   keywords: QueryToken[],
   minLength: number,
   maxLength: number,
   corrections: Corrections,
 ): TermFilter {
   const keys = getNgrams(keywords, minLength, maxLength)
-    .filter((ngram) => ngram.some(isSignificant))
+    .filter(isMostlySignificant)
     .flatMap((ngram) => getKeyVariants(ngram, corrections));
   return [keys.map(toNameTerm)];
 }
@@ -77,10 +110,17 @@ export function buildNameFilter(
 /** Requires a city or a ZIP that occurs in `keywords`. */
 export function buildLocalityFilter(keywords: QueryToken[], corrections?: Corrections): TermFilter {
   const cityKeys = getNgrams(keywords, 1, MAX_CITY_TOKENS)
-    .filter((ngram) => ngram.some(isSignificant) && !ngram.some(({ raw }) => /\d/.test(raw)))
+    .filter((ngram) => isMostlySignificant(ngram) && !ngram.some(({ raw }) => /\d/.test(raw)))
     .flatMap((ngram) => getKeyVariants(ngram, corrections));
   const zips = keywords.filter(hasZipFormat).map(({ raw }) => raw);
   return [[...cityKeys.map(toCityTerm), ...zips]];
+}
+
+/** Requires a complete name at the start of `keywords`, and a city or a ZIP after it. */
+export function buildNameAndLocalityFilter(keywords: QueryToken[]): TermFilter {
+  const names = getLeadingNgrams(keywords.slice(0, -1), MAX_NAME_TOKENS);
+  const nameTerms = names.map((name) => toNameTerm(joinTokens(name)));
+  return [nameTerms, ...buildLocalityFilter(keywords.slice(1))];
 }
 
 /** Returns the key of each street name that `tokens` could start with. */

@@ -71,12 +71,11 @@ export class MemoryIndex<T extends PropertyDetails> {
   }
 
   findCorrections(query: Query): Corrections {
-    return new Map(
-      getCorrectableTokens(query).map((token) => {
-        const words = getPostingUnion(this.wordsByTypoKey, getTypoKeys(token.raw));
-        return [token, selectCorrections(token, words)];
-      }),
+    const tokens = getCorrectableTokens(query);
+    const similarWords = tokens.map(({ raw }) =>
+      getPostingUnion(this.wordsByTypoKey, getTypoKeys(raw)),
     );
+    return selectCorrections(tokens, similarWords);
   }
 
   private countPostings(terms: string[]): number {

@@ -52,9 +52,11 @@ export class StagedSearch<T extends Rankable> {
 
   buildLookup(stage: Stage, corrections: Corrections = NO_CORRECTIONS): IndexLookup {
     const { query, position, candidateLimit } = this;
+    // With no typos and no distances, filters are in ranking order, so the first may fill the total.
+    const filterShare = stage.isFuzzy || position ? MAX_FILTER_SHARE : 1;
     return {
       filters: stage.buildFilters({ query, position, corrections }),
-      filterLimit: Math.ceil(candidateLimit * MAX_FILTER_SHARE),
+      filterLimit: Math.ceil(candidateLimit * filterShare),
       totalLimit: candidateLimit,
       position,
     };

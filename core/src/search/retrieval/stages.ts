@@ -3,20 +3,31 @@ import {
   buildAddressFilter,
   buildAllKeywordsFilter,
   buildLocalityFilter,
+  buildEmbeddedNameFilter,
+  buildNameAndLocalityFilter,
   buildNameFilter,
+  buildNamePrefixFilter,
   buildNearbyAddressFilter,
   getHouseNumberTokens,
   getKeyVariants,
   isSatisfiable,
+  MAX_NAME_TOKENS,
   type TermFilter,
 } from './filters';
-import { getSurroundingCellTerms, type GridLevel } from './grid';
-import { getBigrams, toHouseNumberTerm, toNamePrefixTerm, toNameTerm, toStreetTerm } from './terms';
+import { getSurroundingCellTerms, GRID_LEVELS, type GridLevel } from './grid';
+import { getBigrams, toHouseNumberTerm, toNamePrefixTerm, toStreetTerm } from './terms';
 import type { Position } from '../../api/fields';
 import { countExtraTokens } from '../alignment';
 import { parseHouseNumbers } from '../house-numbers';
 import { matchesLocality } from '../locality';
-import { isGeneric, isSignificant, type Query, type QueryToken } from '../query';
+import {
+  getLongestTokens,
+  isGeneric,
+  isSignificant,
+  isSingleGenericWord,
+  type Query,
+  type QueryToken,
+} from '../query';
 import { isLocal, type MatchPartition, type ScoredCandidate } from '../rank';
 
 export interface StageInput {
@@ -34,8 +45,9 @@ export interface Stage {
   isConclusive(matches: MatchPartition): boolean;
 }
 
-const MAX_NAME_TOKENS = 6;
 const MIN_DISTINCTIVE_LENGTH = 3;
+/** One matching word among more than this many is too weak to search for nationwide. */
+const MAX_ANY_WORD_TOKENS = 3;
 const NATIONWIDE: TermFilter = [];
 
 function buildAreaFilters(position: Position | undefined, levels: GridLevel[]): TermFilter[] {
@@ -52,47 +64,68 @@ function applyScopes(filters: TermFilter[], scopes: TermFilter[]): TermFilter[] 
 
 function buildAddressFilters({ query, position }: StageInput): TermFilter[] {
   const { keywords, addressIndex } = query;
-  if (addressIndex === undefined) return [];
-  const scopes = [buildLocalityFilter(keywords), ...buildAreaFilters(position, ['metro'])];
+  const address = buildAddressFilter(keywords);
+  const filters = [address, buildNearbyAddressFilter(keywords)];
+  const locality = buildLocalityFilter(keywords);
+  // With no street type and no locality, "1200 oak" may be a prefix of another street.
+  if (addressIndex === undefined) return applyScopes(filters, [locality]);
   return [
-    ...applyScopes([buildAddressFilter(keywords), buildNearbyAddressFilter(keywords)], scopes),
-    ...applyScopes([buildAddressFilter(keywords)], [NATIONWIDE]),
+    ...applyScopes(filters, [locality, ...buildAreaFilters(position, ['metro'])]),
+    ...applyScopes([address], [NATIONWIDE]),
   ];
 }
 
-function buildExactFilters({ query: { keywords }, position }: StageInput): TermFilter[] {
+function buildExactFilters({ query, position }: StageInput): TermFilter[] {
+  const { keywords } = query;
   const houseNumbers = getHouseNumberTokens(keywords.slice(0, 1)).flatMap(parseHouseNumbers);
-  const nameKeys = getKeyVariants(keywords);
   const allKeywords = buildAllKeywordsFilter(keywords);
+  const name = buildNameFilter(keywords);
   const filters = [
-    [nameKeys.map(toNameTerm)],
+    name,
     [houseNumbers.map(toHouseNumberTerm), ...allKeywords],
-    // Name prefix terms are truncated, so a long query must also match on its other keywords.
-    [nameKeys.map(toNamePrefixTerm), ...(keywords.length > 2 ? allKeywords : [])],
+    buildNamePrefixFilter(keywords),
     allKeywords,
   ];
+  // A distinctive complete name across the city outranks nearer, longer names.
+  const priorityFilters = isSingleGenericWord(query) ? [] : [name];
+  const scopes = [...buildAreaFilters(position, GRID_LEVELS), NATIONWIDE];
   return [
-    ...applyScopes(filters, buildAreaFilters(position, ['district', 'metro'])),
-    ...applyScopes(filters, buildAreaFilters(position, ['state'])),
-    ...applyScopes(filters, [NATIONWIDE]),
+    ...applyScopes(priorityFilters, buildAreaFilters(position, ['district', 'metro'])),
+    ...applyScopes([buildNameAndLocalityFilter(keywords)], [NATIONWIDE]),
+    ...scopes.flatMap((scope) => applyScopes(filters, [scope])),
   ];
 }
 
-function buildFuzzyFilters({
-  query: { keywords },
-  position,
-  corrections,
-}: StageInput): TermFilter[] {
+function buildFuzzyScopes({ query, position, corrections }: StageInput): TermFilter[] {
+  const locality = buildLocalityFilter(query.keywords, corrections);
+  return [locality, ...buildAreaFilters(position, ['metro', 'state']), NATIONWIDE];
+}
+
+function buildCorrectedFilters(input: StageInput): TermFilter[] {
+  const { query, position, corrections } = input;
+  const { keywords } = query;
+  const names = [
+    buildNameFilter(keywords, corrections),
+    buildNamePrefixFilter(keywords, corrections),
+  ];
+  const nameScopes = [...buildAreaFilters(position, ['metro', 'state']), NATIONWIDE];
+  return [
+    ...applyScopes([buildAddressFilter(keywords, corrections)], buildFuzzyScopes(input)),
+    ...nameScopes.flatMap((scope) => applyScopes(names, [scope])),
+  ];
+}
+
+function buildEmbeddedFilters(input: StageInput): TermFilter[] {
+  const { query, corrections } = input;
+  const { keywords } = query;
   const filters = [
-    buildAddressFilter(keywords, corrections),
-    buildNameFilter(keywords, 3, MAX_NAME_TOKENS, corrections),
-    buildNameFilter(keywords, 2, 2, corrections),
+    buildEmbeddedNameFilter(keywords, 3, MAX_NAME_TOKENS, corrections),
+    buildEmbeddedNameFilter(keywords, 2, 2, corrections),
     buildAllKeywordsFilter(keywords.filter(isSignificant), corrections),
     buildNearbyAddressFilter(keywords, corrections),
-    buildNameFilter(keywords, 1, 1, corrections),
+    buildEmbeddedNameFilter(keywords, 1, 1, corrections),
   ];
-  const areas = buildAreaFilters(position, ['metro', 'state']);
-  return applyScopes(filters, [buildLocalityFilter(keywords, corrections), ...areas, NATIONWIDE]);
+  return applyScopes(filters, buildFuzzyScopes(input));
 }
 
 function isDistinctive(token: QueryToken): boolean {
@@ -105,9 +138,8 @@ function buildPartialFilters({
   position,
   corrections,
 }: StageInput): TermFilter[] {
-  const words = keywords
-    .filter(isDistinctive)
-    .flatMap((token) => getKeyVariants([token], corrections));
+  const distinctiveTokens = getLongestTokens(keywords.filter(isDistinctive));
+  const words = distinctiveTokens.flatMap((token) => getKeyVariants([token], corrections));
   const houseNumbers = getHouseNumberTokens(keywords).flatMap(parseHouseNumbers);
   const anyHouseNumber = [houseNumbers.map(toHouseNumberTerm)];
   const houseNumberAndWord = [...anyHouseNumber, words];
@@ -117,7 +149,8 @@ function buildPartialFilters({
   return [
     ...applyScopes([anyHouseNumber, anyWord, anyBigram], [locality]),
     ...applyScopes([houseNumberAndWord, anyBigram, anyWord], buildAreaFilters(position, ['metro'])),
-    ...applyScopes([houseNumberAndWord, anyBigram, anyWord], [NATIONWIDE]),
+    ...applyScopes([houseNumberAndWord, anyBigram], [NATIONWIDE]),
+    ...applyScopes([anyWord], distinctiveTokens.length <= MAX_ANY_WORD_TOKENS ? [NATIONWIDE] : []),
   ];
 }
 
@@ -143,10 +176,12 @@ export const STAGES: Stage[] = [
   },
   // Every keyword, as spelled.
   { isFuzzy: false, buildFilters: buildExactFilters, isConclusive: hasLocalFullMatch },
-  // A complete name or address, despite typos and extra words.
+  // A name or an address with one misspelled word.
+  { isFuzzy: true, buildFilters: buildCorrectedFilters, isConclusive: hasLocalFullMatch },
+  // A complete name among extra words, or several misspelled words.
   {
     isFuzzy: true,
-    buildFilters: buildFuzzyFilters,
+    buildFilters: buildEmbeddedFilters,
     isConclusive: ({ full, close }) => full.length > 0 || close.some(differsOnlyInHouseNumber),
   },
   // Any part of a name or an address.

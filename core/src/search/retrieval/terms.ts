@@ -5,7 +5,7 @@ import { parseHouseNumbers } from '../house-numbers';
 import { allowsFuzzyMatch } from '../token-match';
 import { getSpellings, isKeyword, joinTokens, truncateText, type Token } from '../tokenizer';
 
-const MAX_NAME_PREFIX_LENGTH = 14;
+export const MAX_NAME_PREFIX_LENGTH = 14;
 const MAX_KEY_LENGTH = 40;
 export const BLOCK_SIZE = 100;
 
