@@ -22,5 +22,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },
   },
-  projects: [{ name: 'tests', testMatch: '*.test.ts' }],
+  projects: [
+    { name: 'tests', testMatch: '*.test.ts' },
+    { name: 'screenshots', testMatch: 'screenshots.ts' },
+  ],
 });

@@ -3,6 +3,12 @@ import { startSession } from '@whichdoor/server/auth/sessions';
 import { findOrCreateUser } from '@whichdoor/server/auth/users';
 import type { ServerContext } from '@whichdoor/server/context';
 
+interface DeviceState {
+  session?: Session;
+  hasPro?: boolean | null;
+  previewSettings?: Record<string, boolean>;
+}
+
 /** Options for Playwright's `browser.newContext`. */
 export const PHONE_OPTIONS = {
   viewport: { width: 390, height: 844 },
@@ -19,23 +25,30 @@ export async function createSession(server: { context: ServerContext }, email: s
   return { token: await startSession(db, user.id, clock.now()), user };
 }
 
+/** What a completed sign-in leaves in storage. See mobile/src/lib/offline/local-data.ts. */
+function buildSignedInEntries(session: Session, hasPro: boolean | null) {
+  const profile = { user: session.user, hasPro, clockOffsetMs: 0, supportEmail: null };
+  return [
+    { name: 'whichdoor-preview/session', value: JSON.stringify(session) },
+    { name: 'whichdoor/installation-id', value: 'test-device' },
+    { name: `whichdoor/v1-${session.user.id}/profile/value`, value: JSON.stringify(profile) },
+  ];
+}
+
 /**
  * Returns the `storageState` of a device that renders the app without the preview panel.
- * It is signed in if `session` is given. `previewSettings` overrides dev/preview/settings.ts.
+ * With `session` it is signed in, and `hasPro` is its last entitlement result (null for none).
+ * `previewSettings` overrides the defaults in dev/preview/settings.ts.
  */
 export function buildStorageState(
   server: { url: string },
-  {
-    session,
-    previewSettings,
-  }: { session?: Session; previewSettings?: Record<string, boolean> } = {},
+  { session, hasPro = true, previewSettings }: DeviceState = {},
 ) {
-  const previewValues = { isPanelHidden: true, ...previewSettings, ...(session && { session }) };
-  const localStorage = Object.entries(previewValues).map(([key, value]) => ({
-    name: `whichdoor-preview/${key}`,
-    value: JSON.stringify(value),
+  const settings = { isPanelHidden: true, ...previewSettings };
+  const localStorage = Object.entries(settings).map(([name, value]) => ({
+    name: `whichdoor-preview/${name}`,
+    value: String(value),
   }));
-  // The app discards a session that predates its first run.
-  if (session) localStorage.push({ name: 'whichdoor/installation-id', value: 'test-device' });
+  if (session) localStorage.push(...buildSignedInEntries(session, hasPro));
   return { cookies: [], origins: [{ origin: server.url, localStorage }] };
 }

@@ -1,12 +1,10 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 import { createConsoleMonitor } from './console-monitor';
+import { NEW_USER_EMAIL } from './demo-data';
 import { createPhone } from './phone';
 import { startAppServer } from '../harness/app-server';
 import { buildStorageState, createSession, PHONE_OPTIONS } from '../harness/device';
-
-/** An account with no saved data. */
-export const NEW_USER_EMAIL = 'new@example.com';
 
 export { expect };
 
@@ -33,18 +31,19 @@ export const test = baseTest.extend({
   async addPhone({ browser, server, consoleMonitor }, provide) {
     const browserContexts = [];
 
-    await provide(async ({ email = NEW_USER_EMAIL, previewSettings, ...contextOptions } = {}) => {
+    await provide(async (phoneOptions = {}) => {
+      const { email = NEW_USER_EMAIL, hasPro, previewSettings, ...contextOptions } = phoneOptions;
       const session = email && (await createSession(server, email));
       const browserContext = await browser.newContext({
         ...PHONE_OPTIONS,
         baseURL: server.url,
         permissions: ['clipboard-read', 'clipboard-write'],
-        storageState: buildStorageState(server, { session, previewSettings }),
+        storageState: buildStorageState(server, { session, hasPro, previewSettings }),
         ...contextOptions,
       });
       browserContexts.push(browserContext);
       consoleMonitor.watchContext(browserContext);
-      return createPhone(browserContext, consoleMonitor);
+      return createPhone(browserContext, server, consoleMonitor);
     });
 
     for (const browserContext of browserContexts) {

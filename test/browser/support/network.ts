@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { SERVER_TIME_HEADER } from '@whichdoor/core/api/headers';
 
 import { API_PATH } from '../harness/web-export';
@@ -14,6 +15,11 @@ const isAppAssetUrl = (url) => !isApiUrl(url);
  * returns a function that removes the fault.
  */
 export function createNetwork(browserContext, consoleMonitor) {
+  const activeRequests = new Set();
+  browserContext.on('request', (request) => activeRequests.add(request));
+  browserContext.on('requestfinished', (request) => activeRequests.delete(request));
+  browserContext.on('requestfailed', (request) => activeRequests.delete(request));
+
   async function interceptRequests(pattern, handleRoute) {
     let isActive = true;
     await browserContext.route(isApiUrl, (route, request) => {
@@ -27,6 +33,9 @@ export function createNetwork(browserContext, consoleMonitor) {
   }
 
   return {
+    /** Waits for every request that is not held. */
+    waitForIdle: () => expect.poll(() => activeRequests.size).toBe(0),
+
     async goOffline() {
       consoleMonitor.allowMessage(/ERR_INTERNET_DISCONNECTED/);
       // A phone loads the app's code and fonts from its own storage, so those stay available.
@@ -38,13 +47,17 @@ export function createNetwork(browserContext, consoleMonitor) {
 
     goOnline: () => browserContext.setOffline(false),
 
-    /** Matching requests stay pending until the fault is removed, and are then sent. */
+    /** Matching requests stay pending until the fault is removed, which waits for their responses. */
     async holdRequests(pattern) {
       const heldRoutes = [];
-      const stopIntercepting = await interceptRequests(pattern, (route) => heldRoutes.push(route));
+      const stopIntercepting = await interceptRequests(pattern, (route) => {
+        activeRequests.delete(route.request());
+        heldRoutes.push(route);
+      });
       return async () => {
         stopIntercepting();
         await Promise.all(heldRoutes.map((route) => route.fallback()));
+        await Promise.all(heldRoutes.map((route) => route.request().response()));
       };
     },
 
@@ -52,6 +65,15 @@ export function createNetwork(browserContext, consoleMonitor) {
     dropRequests(pattern) {
       consoleMonitor.allowMessage(/ERR_CONNECTION_REFUSED/);
       return interceptRequests(pattern, (route) => route.abort('connectionrefused'));
+    },
+
+    /** Matching requests are processed by the server, but their responses are lost. */
+    dropResponses(pattern) {
+      consoleMonitor.allowMessage(/ERR_CONNECTION_RESET/);
+      return interceptRequests(pattern, async (route) => {
+        await route.fetch();
+        await route.abort('connectionreset');
+      });
     },
 
     /** Matching requests get the API's response to a database outage. */

@@ -1,4 +1,6 @@
 import { createNetwork } from './network';
+import { resolvePath } from './server-setup';
+import { createTouchscreen } from './touchscreen';
 
 /** Excludes the content of inactive screens, which stays in the DOM. */
 const ACTIVE_CONTENT_SELECTOR = ':visible:not([aria-hidden="true"] *)';
@@ -23,8 +25,13 @@ function setVisibilityState(value) {
   document.dispatchEvent(new Event('visibilitychange'));
 }
 
+/** Runs in the page. A pending event is delivered, and its result rendered, within these frames. */
+async function waitForFrames() {
+  for (let frameCount = 0; frameCount < 3; frameCount++) await new Promise(requestAnimationFrame);
+}
+
 /** The page object of one simulated phone. */
-export async function createPhone(browserContext, consoleMonitor) {
+export async function createPhone(browserContext, server, consoleMonitor) {
   const page = await browserContext.newPage();
   await page.addInitScript(recordOpenedUrls);
 
@@ -34,6 +41,7 @@ export async function createPhone(browserContext, consoleMonitor) {
   return {
     page,
     network: createNetwork(browserContext, consoleMonitor),
+    touchscreen: createTouchscreen(await browserContext.newCDPSession(page)),
 
     // A string must equal the whole name or text. A RegExp may match a part of it.
     getByRole,
@@ -48,11 +56,12 @@ export async function createPhone(browserContext, consoleMonitor) {
     tapTab: (name) => getByRole('tab', name).tap(),
     fillField: (label, text) => getByRole('textbox', label).fill(text),
 
-    /** A cold start: memory is cleared and storage is retained. */
-    launchApp: (path = '/') => page.goto(path),
+    /** A cold start, which retains only storage. See `resolvePath` for the format of `path`. */
+    launchApp: async (path = '/') => page.goto(await resolvePath(server, path)),
     sendToBackground: () => page.evaluate(setVisibilityState, 'hidden'),
     bringToForeground: () => page.evaluate(setVisibilityState, 'visible'),
 
+    waitForRender: () => page.evaluate(waitForFrames),
     getOpenedUrls: () => page.evaluate(() => window.openedUrls),
     readClipboard: () => page.evaluate(() => navigator.clipboard.readText()),
     writeClipboard: (text) => page.evaluate((value) => navigator.clipboard.writeText(value), text),
