@@ -15,12 +15,14 @@ import { createRequestCounter } from '../limits/request-limit';
 import { packagePath } from '../package-path';
 import { searchProperties } from '../search/service';
 
-const FONT_MODULE = '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2';
+const require = createRequire(import.meta.url);
+
 const ASSET_FILES_BY_ROUTE = {
   '/assets/pages.css': packagePath('pages/pages.css'),
   '/assets/coverage.css': packagePath('pages/coverage.css'),
   '/assets/logo.svg': packagePath('pages/logo.svg'),
-  '/assets/inter.woff2': createRequire(import.meta.url).resolve(FONT_MODULE),
+  '/assets/inter.woff2':
+    require.resolve('@fontsource-variable/inter/files/inter-latin-wght-normal.woff2'),
 };
 
 function createCoverageHandler(context: ServerContext): RequestHandler {
