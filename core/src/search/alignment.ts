@@ -48,6 +48,7 @@ const ADDRESS_WEIGHT = 1;
 const ANCHORED_BONUS_FACTOR = 0.08;
 const COMPLETE_BONUS = 0.05;
 const GENERIC_BONUS_FACTOR = 0.02;
+const NAME_CONTEXT_BONUS = 0.8;
 const TRAILING_CITY_PRIORITY = 0.5;
 
 function includesHouseNumber(match: PhraseMatch | StreetMatch): boolean {
@@ -122,6 +123,14 @@ function coversToken({ field, match }: Assignment, index: number): boolean {
   return field !== 'nameRemainder' && match.queryStart <= index && index < match.queryEnd;
 }
 
+/** In "James Hill, Oak Ridge Apt 4", the name next to the unit is the property's. */
+function getNameContextBonus(name: PhraseMatch | undefined, { tokens }: Query): number {
+  if (!name?.coversField || name.typoCount > 0) return 0;
+  const next = tokens.slice(name.queryEnd).find(({ role }) => role !== 'stopWord');
+  const followsOtherWords = tokens.slice(0, name.queryStart).filter(isSignificant).length > 1;
+  return next?.role === 'unit' && followsOtherWords ? NAME_CONTEXT_BONUS : 0;
+}
+
 /** Greedily assigns each query token to at most one field, in order of priority. */
 export function alignQuery(query: Query, document: SearchDocument): Alignment {
   const assignments = findAssignments(query, document).sort((a, b) => b.priority - a.priority);
@@ -132,6 +141,7 @@ export function alignQuery(query: Query, document: SearchDocument): Alignment {
   const fieldMatches: FieldMatches = Object.fromEntries(
     accepted.map(({ field, match }) => [field, match]),
   );
+  const fieldScore = accepted.reduce((sum, { score }) => sum + score, 0);
   return {
     query,
     document,
@@ -139,7 +149,7 @@ export function alignQuery(query: Query, document: SearchDocument): Alignment {
       (token, index) =>
         isKeyword(token) && !accepted.some((assignment) => coversToken(assignment, index)),
     ),
-    score: accepted.reduce((sum, { score }) => sum + score, 0),
+    score: fieldScore + getNameContextBonus(fieldMatches.name, query),
     typoCount: accepted.reduce((sum, { match }) => sum + match.typoCount, 0),
     ...fieldMatches,
   };

@@ -46,9 +46,16 @@ function parseStreet(text: string): Street {
   return { houseNumber, directions, name: normalizePhrase(tokens), type };
 }
 
+/** Memoizes the tokens of US states, which every document repeats. */
+const stateTokensByText = new Map<string, Token[][]>();
+
 function parseRegion(text: string): Token[][] {
+  const memoized = stateTokensByText.get(text);
+  if (memoized) return memoized;
   const tokens = tokenizeText(text);
-  return spellingsOfState(joinTokens(tokens, 'raw'))?.map(tokenizeText) ?? [tokens];
+  const stateTokens = spellingsOfState(joinTokens(tokens, 'raw'))?.map(tokenizeText);
+  if (stateTokens) stateTokensByText.set(text, stateTokens);
+  return stateTokens ?? [tokens];
 }
 
 export function createDocument(property: PropertyDetails): SearchDocument {

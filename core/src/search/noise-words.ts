@@ -35,7 +35,9 @@ export function isNoiseToken(token: Token, index: number, tokens: Token[]): bool
   if (!next && UNIT_DESIGNATORS.some((word) => word.startsWith(token.raw))) return index > 0;
   if (token.numeralKind === 'ordinal') return COUNTED_NOUNS.has(next?.normalized ?? '');
   if (!CONTEXTUAL_NOISE_WORDS.has(token.normalized)) return false;
-  const followsNoise = NOISE_WORDS.has(tokens[index - 1]?.raw ?? '');
+  const previous = tokens[index - 1];
+  if (previous?.numeralKind === 'ordinal' && COUNTED_NOUNS.has(token.normalized)) return true;
+  const followsNoise = NOISE_WORDS.has(previous?.raw ?? '');
   if (!next || next.startsClause) return followsNoise || (token.startsClause && tokens.length > 1);
   return (
     next.numeralKind === 'cardinal' ||

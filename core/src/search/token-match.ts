@@ -55,6 +55,8 @@ function isTokenPrefix({ raw, numeralKind }: QueryToken, token: Token): boolean 
 }
 
 export function matchToken(queryToken: QueryToken, token: Token): TokenMatch | undefined {
+  // "Oak Ridge, second building" does not mean Oak Ridge II.
+  if (queryToken.numeralKind === 'ordinal' && token.numeralKind === 'roman') return undefined;
   if (queryToken.normalized === token.normalized) return EXACT;
   if (queryToken.isLast && isTokenPrefix(queryToken, token)) return PREFIX;
   const match = matchFuzzy(queryToken, token.normalized);

@@ -19,7 +19,7 @@ type Replacement = [pattern: RegExp, replacement: string];
 
 const NORMALIZATIONS: Replacement[] = [
   // Combining accents, invisible formatting characters and apostrophes.
-  [/[\u0300-\u036f\p{Cf}'’‘`]/gu, ''],
+  [/[\u0300-\u036f\ufe0f\p{Cf}'’‘`]/gu, ''],
   [/ {2,}/g, ' '],
   // Percent-encoded punctuation in a map link.
   [/%(2c|0a)/g, ','],
@@ -34,11 +34,13 @@ const NORMALIZATIONS: Replacement[] = [
   // The fraction in "12 1/2 Elm St".
   [/(\d) ?1[/\u2044]2\b/g, '$1'],
   [/([a-z]{3})(apartments|apts|complex)\b/g, '$1 $2'],
-  [/\b(apartment|apt)( homes| community)+\b/g, APARTMENTS],
+
   [/\b(aka|fka|dba|a\/k\/a)\b/g, ','],
   [/\bunited states( of america)?\b/g, 'usa'],
   [/\b(mlk|m ?l king)\b/g, 'martin luther king'],
   [/\bjfk\b/g, 'john f kennedy'],
+  // Non-ASCII symbols and punctuation. After this, every non-ASCII character is part of a word.
+  [/[^\p{ASCII}\p{L}\p{Mn}\p{Mc}\p{N}]/gu, ','],
 ];
 
 /** Characters that OCR confuses. Each replacement preserves the length of the text. */
@@ -49,7 +51,7 @@ const OCR_CORRECTIONS: Replacement[] = [
 ];
 
 const DIGITS = '\\d+(?:-\\d+)*(?:[a-z]{1,2}(?![a-z]))?';
-const TOKEN = new RegExp(`${SPOKEN_NUMBER}|${DIGITS}|[\\p{L}\\p{N}][\\p{L}\\p{M}\\p{N}]*`, 'gu');
+const TOKEN = new RegExp(`${SPOKEN_NUMBER}|${DIGITS}|[a-z\\d\\u0080-\\uffff]+`, 'g');
 const CLAUSE_SEPARATOR = /[^ .&+_-]| -|- /;
 const MAX_TOKEN_LENGTH = 40;
 
@@ -72,6 +74,11 @@ function createToken(word: string, startsClause: boolean): Token {
   return { normalized, raw, role, numeralKind: numeral?.kind, startsClause };
 }
 
+/** "Apartment Homes" and "Apartment Community" are synonyms of "Apartments". */
+function isApartmentsSuffix(token: Token, previous: Token | undefined): boolean {
+  return previous?.normalized === APARTMENTS && ['homes', 'community'].includes(token.raw);
+}
+
 /** Queries and property fields share this tokenizer, which makes their tokens comparable. */
 export function tokenizeText(text: string): Token[] {
   const normalized = applyReplacements(text.normalize('NFKD').toLowerCase(), NORMALIZATIONS);
@@ -85,6 +92,7 @@ export function tokenizeText(text: string): Token[] {
     const index = corrected.indexOf(word, previousEnd);
     const separator = corrected.slice(previousEnd, index);
     const token = createToken(word, tokens.length === 0 || CLAUSE_SEPARATOR.test(separator));
+    if (isApartmentsSuffix(token, tokens.at(-1))) token.role = 'stopWord';
     if (units.some(({ start, end }) => start <= index && index < end)) token.role = 'unit';
     tokens.push(token);
     previousEnd = index + word.length;

@@ -73,6 +73,7 @@ describe.each([
     ['117O MCALL1STER ST', PRINCE_HALL],
     ['Street: McAllister St\nHouse: 1170\nCity: San Francisco', PRINCE_HALL],
     ['Prince Hall, use the village entrance', PRINCE_HALL],
+    ['Prince Hall Apartment Homes', PRINCE_HALL],
     ['oak ridge 2', 'Oak Ridge II'],
     ['oak ridge apartments #1204', OAK_RIDGE],
     ['1200 lamar', OAK_RIDGE],
@@ -170,6 +171,16 @@ describe.each([
   test('a house number on the same side of the street ranks above a closer one opposite', async () => {
     const [first] = await search('24 Rainey St, Austin');
     expect(first.street).toBe('18 Rainey St');
+  });
+
+  test('of two names in a query, the one before the unit ranks first', async () => {
+    const [first] = await search('Prince Hall, deliver to Bossen Park #4');
+    expect(first.name).toBe('Bossen Park');
+  });
+
+  test('an ordinal in an instruction does not match a phase number', async () => {
+    const [first] = await search('Oak Ridge second building');
+    expect(first.name).toBe(OAK_RIDGE);
   });
 
   test('full matches precede close matches', async () => {

@@ -7,6 +7,7 @@ import {
   toCityTerm,
   toNamePrefixTerm,
   toNameTerm,
+  toStreetTerm,
 } from './terms';
 import { joinDigitGroups, parseHouseNumbers } from '../house-numbers';
 import { DIRECTIONS } from '../lexicon';
@@ -99,7 +100,7 @@ export function buildEmbeddedNameFilter(
   keywords: QueryToken[],
   minLength: number,
   maxLength: number,
-  corrections: Corrections,
+  corrections?: Corrections,
 ): TermFilter {
   const keys = getNgrams(keywords, minLength, maxLength)
     .filter(isMostlySignificant)
@@ -121,6 +122,12 @@ export function buildNameAndLocalityFilter(keywords: QueryToken[]): TermFilter {
   const names = getLeadingNgrams(keywords.slice(0, -1), MAX_NAME_TOKENS);
   const nameTerms = names.map((name) => toNameTerm(joinTokens(name)));
   return [nameTerms, ...buildLocalityFilter(keywords.slice(1))];
+}
+
+/** Requires a street name that occurs anywhere in `keywords`. */
+export function buildStreetFilter(keywords: QueryToken[]): TermFilter {
+  const ngrams = getNgrams(keywords, 1, MAX_STREET_NAME_TOKENS).filter(isMostlySignificant);
+  return [ngrams.map((ngram) => toStreetTerm(joinTokens(ngram)))];
 }
 
 /** Returns the key of each street name that `tokens` could start with. */

@@ -10,12 +10,29 @@ import { getIndexTerms, getVocabularyWords } from './terms';
 import type { Position } from '../../api/fields';
 import type { PropertyDetails } from '../../api/properties';
 import { distanceMeters } from '../../geo';
-import { createDocument } from '../document';
+import { createDocument, type SearchDocument } from '../document';
 import type { Query } from '../query';
 import type { Candidate } from '../rank';
 
 interface Entry<T> extends Candidate<T> {
   terms: Set<string>;
+}
+
+interface Analysis {
+  document: SearchDocument;
+  terms: Set<string>;
+}
+
+/** The app rebuilds the index whenever one saved property changes, so the rest are memoized. */
+const analysesByProperty = new WeakMap<PropertyDetails, Analysis>();
+
+function analyzeProperty(property: PropertyDetails): Analysis {
+  const memoized = analysesByProperty.get(property);
+  if (memoized) return memoized;
+  const document = createDocument(property);
+  const analysis = { document, terms: getIndexTerms(document, property) };
+  analysesByProperty.set(property, analysis);
+  return analysis;
 }
 
 function addPosting<Value>(postings: Map<string, Value[]>, key: string, value: Value): void {
@@ -47,8 +64,8 @@ export class MemoryIndex<T extends PropertyDetails> {
   constructor(properties: T[]) {
     const vocabulary = new Set<string>();
     for (const property of properties) {
-      const document = createDocument(property);
-      const entry = { property, document, terms: getIndexTerms(document, property) };
+      const { document, terms } = analyzeProperty(property);
+      const entry = { property, document, terms };
       for (const term of entry.terms) addPosting(this.entriesByTerm, term, entry);
       for (const word of getVocabularyWords(document)) vocabulary.add(word);
     }

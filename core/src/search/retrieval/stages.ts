@@ -8,6 +8,7 @@ import {
   buildNameFilter,
   buildNamePrefixFilter,
   buildNearbyAddressFilter,
+  buildStreetFilter,
   getHouseNumberTokens,
   getKeyVariants,
   isSatisfiable,
@@ -118,12 +119,15 @@ function buildCorrectedFilters(input: StageInput): TermFilter[] {
 function buildEmbeddedFilters(input: StageInput): TermFilter[] {
   const { query, corrections } = input;
   const { keywords } = query;
+  const significantKeywords = keywords.filter(isSignificant);
   const filters = [
+    buildNameFilter(significantKeywords, corrections),
+    [...buildEmbeddedNameFilter(keywords, 1, MAX_NAME_TOKENS), ...buildStreetFilter(keywords)],
     buildEmbeddedNameFilter(keywords, 3, MAX_NAME_TOKENS, corrections),
     buildEmbeddedNameFilter(keywords, 2, 2, corrections),
-    buildAllKeywordsFilter(keywords.filter(isSignificant), corrections),
+    buildAllKeywordsFilter(significantKeywords, corrections),
     buildNearbyAddressFilter(keywords, corrections),
-    buildEmbeddedNameFilter(keywords, 1, 1, corrections),
+    buildEmbeddedNameFilter(keywords, 1, 1),
   ];
   return applyScopes(filters, buildFuzzyScopes(input));
 }
@@ -154,8 +158,15 @@ function buildPartialFilters({
   ];
 }
 
-function hasLocalFullMatch({ full: [best] }: MatchPartition): boolean {
-  return best !== undefined && isLocal(best);
+/** Whether the best full match is certain enough that no later stage could improve on it. */
+function hasConfidentMatch({ full: [best] }: MatchPartition): boolean {
+  if (!best || !isLocal(best)) return false;
+  const { alignment } = best;
+  return (
+    countExtraTokens(alignment) === 0 ||
+    matchesLocality(alignment) ||
+    alignment.street?.hasType === true
+  );
 }
 
 function differsOnlyInHouseNumber({ matchClass, alignment }: ScoredCandidate): boolean {
@@ -172,12 +183,12 @@ export const STAGES: Stage[] = [
     isFuzzy: false,
     buildFilters: buildAddressFilters,
     isConclusive: (matches) =>
-      hasLocalFullMatch(matches) || matches.close.some(differsOnlyInHouseNumber),
+      hasConfidentMatch(matches) || matches.close.some(differsOnlyInHouseNumber),
   },
   // Every keyword, as spelled.
-  { isFuzzy: false, buildFilters: buildExactFilters, isConclusive: hasLocalFullMatch },
+  { isFuzzy: false, buildFilters: buildExactFilters, isConclusive: hasConfidentMatch },
   // A name or an address with one misspelled word.
-  { isFuzzy: true, buildFilters: buildCorrectedFilters, isConclusive: hasLocalFullMatch },
+  { isFuzzy: true, buildFilters: buildCorrectedFilters, isConclusive: hasConfidentMatch },
   // A complete name among extra words, or several misspelled words.
   {
     isFuzzy: true,
