@@ -13,6 +13,7 @@ import { useDebouncedValue } from './useDebouncedValue';
 import { useRecords } from './useLocalData';
 
 const SEARCH_DEBOUNCE_MS = 120;
+const SLOW_RESPONSE_MS = 500;
 
 export interface PropertySearch {
   results: SearchResult[];
@@ -38,6 +39,7 @@ export function usePropertySearch(inputText: string, position: Position | null):
   const isOnline = useIsOnline();
   const queryText = Array.from(inputText.trim()).slice(0, SEARCH_MAX_CHARACTERS).join('');
   const debouncedText = useDebouncedValue(queryText, SEARCH_DEBOUNCE_MS);
+  const isResponseSlow = useDebouncedValue(queryText, SLOW_RESPONSE_MS) === queryText;
   const localResults = useLocalResults(queryText, position);
   const serverQuery = useServerSearch({ q: debouncedText, ...position });
   const serverResults = useMemo(() => flattenPages(serverQuery.data), [serverQuery.data]);
@@ -52,7 +54,12 @@ export function usePropertySearch(inputText: string, position: Position | null):
   if (serverQuery.error) return { ...base, status: 'error', results: localResults };
 
   const localFullMatches = queryText ? localResults.filter(({ match }) => match === 'full') : [];
-  if (localFullMatches.length > 0) return { ...base, status: 'loading', results: localFullMatches };
+  // Previous results that contain the best local match stay, so the list does not flicker per key.
+  const hasBestLocalMatch =
+    serverQueryText && serverResults.some(({ id }) => id === localFullMatches[0]?.id);
+  if (localFullMatches.length > 0 && (isResponseSlow || !hasBestLocalMatch)) {
+    return { ...base, status: 'loading', results: localFullMatches };
+  }
   return {
     ...base,
     status: 'loading',

@@ -1,6 +1,7 @@
+import type { PropertyMap } from '@whichdoor/core/api/maps';
 import type { Property } from '@whichdoor/core/api/properties';
 import { findUnit } from '@whichdoor/core/units/match';
-import { useMemo, type ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
 
@@ -28,12 +29,32 @@ interface PropertyDetailProps {
   unit: string;
 }
 
+const DetailSections = memo(function DetailSections({
+  property,
+  map,
+}: {
+  property: Property;
+  map: PropertyMap | undefined;
+}): ReactNode {
+  return (
+    <>
+      <FeatureChips features={property.features} />
+      <NoteCard propertyId={property.id} />
+      <ScoreCard property={property} />
+      <LocationCard property={property} />
+      <DetailMenus property={property} map={map} />
+    </>
+  );
+});
+
 export function PropertyDetail({ property, isPlaceholder, unit }: PropertyDetailProps): ReactNode {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollOffset = useScrollOffset(scrollRef);
   const handleMapLoad = useRecordRecent(property, isPlaceholder);
   const activeMap = useActiveMap(property.maps);
   const { map } = activeMap;
+  // The sections below the map are rendered after it, so they do not delay its requests.
+  const isFirstFramePainted = useDeferredValue(true, false);
   const unitMatch = useMemo(() => (map ? findUnit(map.pins, unit) : null), [map, unit]);
 
   function openViewer(focus?: 'unit'): void {
@@ -68,11 +89,7 @@ export function PropertyDetail({ property, isPlaceholder, unit }: PropertyDetail
               />
             )}
             {unit !== '' && map && !isPlaceholder && <UnitNotice unit={unit} match={unitMatch} />}
-            <FeatureChips features={property.features} />
-            <NoteCard propertyId={property.id} />
-            <ScoreCard property={property} />
-            <LocationCard property={property} />
-            <DetailMenus property={property} map={map} />
+            {isFirstFramePainted && <DetailSections property={property} map={map} />}
           </View>
         </View>
       </Animated.ScrollView>

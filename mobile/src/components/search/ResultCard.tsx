@@ -1,4 +1,5 @@
 import type { SearchResult } from '@whichdoor/core/api/search';
+import { dequal } from 'dequal';
 import { memo, type ReactNode } from 'react';
 
 import { PropertyCard } from '@/components/property/PropertyCard';
@@ -10,6 +11,7 @@ interface ResultCardProps {
   onPress: (result: SearchResult) => void;
 }
 
+// Props are compared deeply, because each search returns new objects for unchanged properties.
 export const ResultCard = memo(function ResultCard({
   result,
   onPress,
@@ -29,4 +31,4 @@ export const ResultCard = memo(function ResultCard({
       onPress={() => onPress(result)}
     />
   );
-});
+}, dequal);
