@@ -4,7 +4,11 @@ function createProject(platform) {
     displayName: platform,
     roots: ['<rootDir>/src'],
     resolver: 'react-native-worklets/jest/resolver',
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      // Metro resolves the source. Babel cannot find the worklets in the CommonJS build.
+      '^(react-native-gesture-handler)/(ReanimatedSwipeable)$': '$1/src/components/$2',
+    },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/../test/app/setup.ts'],
   };

@@ -1,12 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { emitLayout, pressButton, typeText } from '@whichdoor/test/app/interactions';
 import { createPhone, createSignedInPhone } from '@whichdoor/test/app/phone';
-import {
-  emitLayout,
-  openRoute,
-  pressButton,
-  renderApp,
-  typeText,
-} from '@whichdoor/test/app/render-app';
+import { openRoute, renderApp } from '@whichdoor/test/app/render-app';
 import { createServer } from '@whichdoor/test/app/server';
 
 import { routes } from '@/routes';
