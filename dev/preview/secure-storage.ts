@@ -1,6 +1,6 @@
 import type { SecureStorage } from '@/device/services';
 
-export const SESSION_KEY = 'whichdoor-preview/session';
+const SESSION_KEY = 'whichdoor-preview/session';
 
 export const browserSecureStorage: SecureStorage = {
   readSession: async () => localStorage.getItem(SESSION_KEY),

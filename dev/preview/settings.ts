@@ -8,7 +8,7 @@ const DEFAULT_SETTINGS = {
 
 export type PreviewSetting = keyof typeof DEFAULT_SETTINGS;
 
-export function getSettingKey(name: PreviewSetting): string {
+function getSettingKey(name: PreviewSetting): string {
   return `whichdoor-preview/${name}`;
 }
 

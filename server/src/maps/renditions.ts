@@ -8,8 +8,11 @@ import type { CatalogueContext } from '../context';
 import { createTrackedDirectory } from '../media/orphaned-directories';
 
 const LONG_EDGE: Record<MapSize, number> = { thumb: 240, preview: 900, full: PHOTO_MAX_EDGE };
-/** The lowest quality at which the smallest unit numbers stay legible. */
-const WEBP_QUALITY = 75;
+/**
+ * `quality` 75 is the lowest at which small unit numbers stay legible. `preset` and `effort` spend
+ * fewer bytes on sensor noise, which makes a photographed map about a quarter smaller.
+ */
+const WEBP_OPTIONS = { quality: 75, preset: 'drawing', effort: 5 } as const;
 
 interface Rendition {
   size: MapSize;
@@ -35,7 +38,7 @@ export async function render(image: Buffer, size: MapSize): Promise<Rendition> {
   const { data, info } = await sharp(image, { autoOrient: true })
     .flatten({ background: 'white' })
     .resize(edge, edge, { fit: 'inside', withoutEnlargement: true })
-    .webp({ quality: WEBP_QUALITY })
+    .webp(WEBP_OPTIONS)
     .toBuffer({ resolveWithObject: true });
   return { size, bytes: data, width: info.width, height: info.height };
 }

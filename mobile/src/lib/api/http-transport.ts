@@ -39,13 +39,13 @@ export interface HttpEndpoint {
 
 type Fields = Record<string, string | number | undefined>;
 
-export interface RequestOptions {
+interface RequestOptions {
   query?: Fields;
   body?: unknown;
   signal?: AbortSignal;
 }
 
-export type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
 interface Transport {
   request(method: Method, path: string, options?: RequestOptions): Promise<ParsedReply>;
