@@ -2,7 +2,7 @@ import type { PropertyDetails } from '@whichdoor/core/api/properties';
 import type { ServerContext } from '@whichdoor/server/context';
 import { onlyRow } from '@whichdoor/server/db/rows';
 import { properties } from '@whichdoor/server/db/schema/properties';
-import { addProperties, importKeyOf } from '@whichdoor/server/properties/catalogue';
+import { addProperties, buildImportKey } from '@whichdoor/server/properties/catalogue';
 import { subDays } from 'date-fns';
 import { eq } from 'drizzle-orm';
 
@@ -65,7 +65,7 @@ export async function findProperty(
   const rows = await db
     .select({ id: properties.id, createdAt: properties.createdAt })
     .from(properties)
-    .where(eq(properties.importKey, importKeyOf(getPropertyDetails(key))));
+    .where(eq(properties.importKey, buildImportKey(getPropertyDetails(key))));
   return onlyRow(rows);
 }
 

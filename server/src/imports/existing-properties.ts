@@ -3,7 +3,7 @@ import { eq, inArray } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { properties } from '../db/schema/properties';
 import { decisions } from '../db/schema/uploads';
-import { importKeyOf } from '../properties/catalogue';
+import { buildImportKey } from '../properties/catalogue';
 
 export type PropertyIdsByKey = Map<string, string>;
 type PropertyFinder = (importKeys: string[]) => Promise<PropertyIdsByKey>;
@@ -15,7 +15,7 @@ async function selectEditedPropertyIds(db: Database): Promise<PropertyIdsByKey> 
     .from(decisions)
     .where(eq(decisions.action, 'edit_property'));
   const rows = await db.select().from(properties).where(inArray(properties.id, editedIds));
-  return new Map(rows.map((property) => [importKeyOf(property), property.id]));
+  return new Map(rows.map((property) => [buildImportKey(property), property.id]));
 }
 
 /**

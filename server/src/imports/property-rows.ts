@@ -4,7 +4,7 @@ import { propertyDetailsSchema, type PropertyDetails } from '@whichdoor/core/api
 import { ADDRESS_TITLES, tidyAddress, tidyName } from './address';
 import { parsePosition } from './position';
 import type { RowFormat } from './run-import';
-import { importKeyOf } from '../properties/catalogue';
+import { buildImportKey } from '../properties/catalogue';
 
 export interface PropertyRow {
   details: PropertyDetails;
@@ -39,7 +39,7 @@ const COLUMNS = {
 export const PROPERTY_ROWS: RowFormat<keyof typeof COLUMNS, PropertyRow> = {
   columns: COLUMNS,
   keyName: 'name, street and ZIP code',
-  keyOf: ({ details }) => importKeyOf(details),
+  keyOf: ({ details }) => buildImportKey(details),
 
   parse({ name, lat, lng, map, ...address }) {
     const details = parseInput(propertyDetailsSchema, {

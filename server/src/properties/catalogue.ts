@@ -19,7 +19,7 @@ function normalizeField(text: string, ignoredRole: Token['role']): string {
 }
 
 /** Returns a key that is equal for all spellings of one name, street and ZIP. */
-export function importKeyOf({ name, street, postalCode }: PropertyDetails): string {
+export function buildImportKey({ name, street, postalCode }: PropertyDetails): string {
   const zip = joinTokens(tokenizeText(postalCode));
   return [normalizeField(name, 'stopWord'), normalizeField(street, 'unit'), zip].join('|');
 }
@@ -44,7 +44,7 @@ export async function addProperties(
   if (batch.length === 0) return [];
   const rows = batch.map((details) => ({
     ...details,
-    importKey: importKeyOf(details),
+    importKey: buildImportKey(details),
     createdAt: now,
     updatedAt: now,
   }));
