@@ -33,8 +33,8 @@ const NORMALIZATIONS: Replacement[] = [
   [/([a-z]{2})(\d{3})/g, '$1 $2'],
   // The fraction in "12 1/2 Elm St".
   [/(\d) ?1[/\u2044]2\b/g, '$1'],
+  // Alternative forms of names.
   [/([a-z]{3})(apartments|apts|complex)\b/g, '$1 $2'],
-
   [/\b(aka|fka|dba|a\/k\/a)\b/g, ','],
   [/\bunited states( of america)?\b/g, 'usa'],
   [/\b(mlk|m ?l king)\b/g, 'martin luther king'],

@@ -31,7 +31,7 @@ import {
 } from '../query';
 import { isLocal, type MatchPartition, type ScoredCandidate } from '../rank';
 
-export interface StageInput {
+interface StageInput {
   query: Query;
   position: Position | undefined;
   corrections: Corrections;
