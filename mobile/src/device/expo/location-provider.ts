@@ -1,3 +1,4 @@
+import type { Position } from '@whichdoor/core/api/fields';
 import * as Location from 'expo-location';
 
 import type { LocationProvider } from '../services';
@@ -19,14 +20,27 @@ function getCurrentLocation(): Promise<Location.LocationObject | null> {
   });
 }
 
-export const expoLocationProvider: LocationProvider = {
-  getPermission: async () => (await Location.getForegroundPermissionsAsync()).status,
-  requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).status,
-  async getPosition() {
-    const lastKnown = await Location.getLastKnownPositionAsync(LAST_KNOWN_OPTIONS).catch(
-      () => null,
-    );
-    const location = lastKnown ?? (await getCurrentLocation());
-    return location && { lat: location.coords.latitude, lng: location.coords.longitude };
-  },
-};
+async function getPosition(): Promise<Position | null> {
+  const lastKnown = await Location.getLastKnownPositionAsync(LAST_KNOWN_OPTIONS).catch(() => null);
+  const location = lastKnown ?? (await getCurrentLocation());
+  return location && { lat: location.coords.latitude, lng: location.coords.longitude };
+}
+
+export function createLocationProvider(): LocationProvider {
+  let wasDeniedSinceLaunch = false;
+
+  return {
+    getPosition,
+    async getPermission() {
+      const { status, canAskAgain } = await Location.getForegroundPermissionsAsync();
+      // Android reports an expired "Only this time" grant as denied.
+      const isExpired = status === 'denied' && canAskAgain && !wasDeniedSinceLaunch;
+      return isExpired ? 'undetermined' : status;
+    },
+    async requestPermission() {
+      const { status } = await Location.requestForegroundPermissionsAsync();
+      wasDeniedSinceLaunch = status === 'denied';
+      return status;
+    },
+  };
+}

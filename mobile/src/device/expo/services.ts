@@ -6,7 +6,7 @@ import type { Services } from '../services';
 import { storeEntitlements } from './entitlements';
 import { openDocumentDirectory } from './file-directory';
 import { GoogleLocationMap, hasMapsKey } from './GoogleLocationMap';
-import { expoLocationProvider } from './location-provider';
+import { createLocationProvider } from './location-provider';
 import { expoMailComposer } from './mail';
 import { uploadFile } from './multipart';
 import { expoNetworkMonitor } from './network';
@@ -22,7 +22,7 @@ export function createDeviceServices(serverUrl: string): Services {
     secureStorage: expoSecureStorage,
     storage: AsyncStorage,
     openDirectory: openDocumentDirectory,
-    locationProvider: expoLocationProvider,
+    locationProvider: createLocationProvider(),
     networkMonitor: expoNetworkMonitor,
     photoPicker: expoPhotoPicker,
     mailComposer: expoMailComposer,
