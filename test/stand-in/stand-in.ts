@@ -5,6 +5,7 @@ import { addMap, addProperty } from './catalogue';
 import { correctionCalls, reviewCalls } from './moderation';
 import { propertyCalls } from './properties';
 import { savedCalls } from './saved';
+import { createSearchCalls } from './search';
 import { createState, newId } from './state';
 import { uploadCalls } from './uploads';
 import { UnreachableError } from '../../mobile/src/lib/api/failures';
@@ -16,6 +17,7 @@ const CALL_GROUPS = [
   { callsFor: signInCalls, needs: [] },
   { callsFor: accountCalls, needs: ['session'] },
   { callsFor: propertyCalls, needs: ['session', 'pro'] },
+  { callsFor: createSearchCalls, needs: ['session', 'pro'] },
   { callsFor: savedCalls, needs: ['session', 'pro'] },
   { callsFor: uploadCalls, needs: ['session', 'pro'] },
   { callsFor: reviewCalls, needs: ['session', 'pro', 'role'] },
