@@ -1,0 +1,63 @@
+import { screen } from '@testing-library/react-native';
+import { performAction, pressButton, typeText } from '@whichdoor/test/app/interactions';
+import { createSignedInPhone } from '@whichdoor/test/app/phone';
+import { renderApp } from '@whichdoor/test/app/render-app';
+import { createServer } from '@whichdoor/test/app/server';
+
+let phone;
+
+beforeEach(async () => {
+  const server = createServer();
+  server.addProperty({ name: 'Oak Ridge' });
+  server.addProperty({ name: 'Elm Terrace' });
+  phone = await createSignedInPhone(server);
+  await renderApp(phone);
+});
+
+const searchFor = (text) => typeText('Search properties', text);
+
+test('previous results stay until the new ones arrive', async () => {
+  await searchFor('oak');
+  phone.network.delayResponses('searchProperties');
+
+  await searchFor('elm');
+
+  expect(screen.getByText('Oak Ridge')).toBeOnTheScreen();
+});
+
+test('a slow response does not replace a newer one', async () => {
+  const releaseSlowResponse = phone.network.delayResponses('searchProperties');
+  await searchFor('oak');
+  phone.network.interceptRequests('searchProperties', (send) => send());
+  await searchFor('elm');
+
+  await performAction(releaseSlowResponse);
+
+  expect(screen.getByText('Elm Terrace')).toBeOnTheScreen();
+  expect(screen.queryByText('Oak Ridge')).toBeNull();
+});
+
+test('a search that failed offline is repeated on reconnect', async () => {
+  await performAction(() => phone.network.setConnected(false));
+  await searchFor('oak');
+
+  await performAction(phone.reconnect);
+
+  expect(screen.getByText('Oak Ridge')).toBeOnTheScreen();
+});
+
+test('location permission is requested only when Near me is tapped', async () => {
+  const { requestPermission } = phone.services.locationProvider;
+  expect(requestPermission).not.toHaveBeenCalled();
+
+  await pressButton('Near me');
+
+  expect(requestPermission).toHaveBeenCalledTimes(1);
+});
+
+test('Near me is hidden once location is denied', async () => {
+  phone.services.locationProvider.requestPermission.mockResolvedValue('denied');
+  await pressButton('Near me');
+
+  expect(screen.queryByText('Near me')).toBeNull();
+});
