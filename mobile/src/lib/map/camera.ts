@@ -43,7 +43,7 @@ function getRotatedSize({ content }: CameraLayout, rotation: number): Size {
 }
 
 /** The scale at which the whole image is visible. */
-export function getMinScale(layout: CameraLayout, rotation: number): number {
+function getMinScale(layout: CameraLayout, rotation: number): number {
   'worklet';
   const size = getRotatedSize(layout, rotation);
   return fitSize(size, layout.viewport).width / size.width;
