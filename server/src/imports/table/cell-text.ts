@@ -1,3 +1,5 @@
+import { stripVTControlCharacters } from 'node:util';
+
 import { ApiError } from '@whichdoor/core/api/errors';
 
 import type { Cell } from './grid';
@@ -6,8 +8,8 @@ const NULL_MARKER = /^(NULL|null|N\/A|n\/a|NA|NaN|\\N|[-–—]+)$/;
 const SPREADSHEET_ERROR = /^#(N\/A|NAME\?|(REF|VALUE|DIV\/0|NUM|NULL|ERROR)!)$/;
 /** Exports write ="0412" or '0412 so that a spreadsheet keeps the zero. */
 const MARKED_AS_TEXT = /^="(.*)"$|^'([\d+#*=-][^']*)$/;
-const INVISIBLE_CHARACTERS = /[\0\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
-const CONTROL_CHARACTER = /(?!\n)\p{Cc}/u;
+const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
+const NON_WHITESPACE_CONTROL_CHARACTERS = /(?!\s)\p{Cc}/gu;
 /** An unbalanced quote merges later rows into the cell, which would leak other residents' data. */
 const UNBALANCED_QUOTE = /^".*[\r\n]/;
 const REPLACEMENT_CHARACTER = '\uFFFD';
@@ -24,14 +26,14 @@ export function readCellText(cell: Cell, columnTitle: string): string | undefine
   }
   if (UNBALANCED_QUOTE.test(cell)) rejectCell('opens a quotation mark that runs on to later lines');
 
-  const text = cell
+  const text = stripVTControlCharacters(cell)
     .normalize()
+    .replace(NON_WHITESPACE_CONTROL_CHARACTERS, '')
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(/\r\n?/g, '\n')
     .replace(/[^\S\n]+/g, ' ')
     .trim()
     .replace(MARKED_AS_TEXT, '$1$2');
-  if (CONTROL_CHARACTER.test(text)) rejectCell('contains a control character');
   if (SPREADSHEET_ERROR.test(text)) rejectCell(`holds the spreadsheet error ${text}`);
   return text === '' || NULL_MARKER.test(text) ? undefined : text;
 }

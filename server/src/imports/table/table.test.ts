@@ -43,6 +43,8 @@ describe('CSV', () => {
     ['a title and empty rows', 'Sites, by name, 2026\n\nname;code\n;\nPeña, Inc.;0412\n\n'],
     ['other titles in another order', 'ID,GATE_CODE,Code,Name (full)\n1,0412,9,"Peña, Inc."'],
     ['stray spaces', 'name , code\n "Pen\u0303a,\u00A0 Inc.\u200B", 0412 ,,'],
+    ['control characters', 'name,code\n"Peña, \u001A Inc.",0412\0'],
+    ['terminal escape codes', 'name,code\n"Peña, Inc.",\u001B[32m0412\u001B[0m'],
     ['digits marked as text', 'name,code,note\n"Peña, Inc.",="0412",N/A'],
   ])('reads %s', async (_kind, text) => {
     expect(Object.values(await readCsv(text))).toEqual([{ name: 'Peña, Inc.', code: '0412' }]);
@@ -75,7 +77,6 @@ describe('CSV', () => {
   test.each([
     ['Oak, Inc.,1', /more cells than the header/],
     ['Peña,1', /"name" cell is not UTF-8 text/],
-    ['\u001B[32mOak,1', /"name" cell contains a control character/],
     ['Oak,#REF!', /"code" cell holds the spreadsheet error #REF!/],
     ['Oak,"1\nAsh,"2"', /"code" cell opens a quotation mark/],
   ])('refuses the row %j alone', async (row, reason) => {
