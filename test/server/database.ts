@@ -37,7 +37,7 @@ export async function findTablesContaining(pool: pg.Pool, text: string) {
       `select from ${tablename} entry where strpos(to_jsonb(entry)::text, $1) > 0`,
       [text],
     );
-    if (rowCount > 0) tableNames.push(tablename);
+    if (rowCount) tableNames.push(tablename);
   }
   return tableNames;
 }
