@@ -1,8 +1,9 @@
 import type { SearchDocument } from './document';
-import { findPhraseMatches, type PhraseMatch } from './phrase-match';
+import { APARTMENTS } from './lexicon';
+import { findPhraseMatches, isBareNumber, type PhraseMatch } from './phrase-match';
 import { isSignificant, isSingleGenericWord, type Query, type QueryToken } from './query';
 import { findStreetMatches, type StreetMatch } from './street-match';
-import { isKeyword } from './tokenizer';
+import { isKeyword, type Token } from './tokenizer';
 
 interface FieldMatches {
   name?: PhraseMatch;
@@ -49,6 +50,7 @@ const ANCHORED_BONUS_FACTOR = 0.08;
 const COMPLETE_BONUS = 0.05;
 const GENERIC_BONUS_FACTOR = 0.02;
 const NAME_CONTEXT_BONUS = 0.8;
+const MAX_SHORT_QUERY_KEYWORDS = 4;
 const TRAILING_CITY_PRIORITY = 0.5;
 
 function includesHouseNumber(match: PhraseMatch | StreetMatch): boolean {
@@ -88,12 +90,19 @@ function filterQualifiers(matches: PhraseMatch[], query: Query): PhraseMatch[] {
   );
 }
 
+/** In a long text, a number on its own is a quantity or a time, not the phase of a name. */
+function findNameMatches({ tokens, keywords }: Query, name: Token[]): PhraseMatch[] {
+  const matches = findPhraseMatches(tokens, name);
+  if (keywords.length <= MAX_SHORT_QUERY_KEYWORDS) return matches;
+  return matches.filter((match) => !isBareNumber(match, tokens));
+}
+
 function findAssignments(
   query: Query,
   { name, street, city, regions, zip }: SearchDocument,
 ): Assignment[] {
   const { tokens } = query;
-  const nameMatches = findPhraseMatches(tokens, name);
+  const nameMatches = findNameMatches(query, name);
   const houseNumberField = street.houseNumber ? [street.houseNumber, ...street.directions] : [];
   const houseNumberMatches = findPhraseMatches(tokens, houseNumberField).filter(
     ({ queryStart }) => tokens[queryStart]?.numeralKind === 'cardinal',
@@ -123,12 +132,14 @@ function coversToken({ field, match }: Assignment, index: number): boolean {
   return field !== 'nameRemainder' && match.queryStart <= index && index < match.queryEnd;
 }
 
-/** In "James Hill, Oak Ridge Apt 4", the name next to the unit is the property's. */
+/** In "James Hill, Oak Ridge Apt 4", the name before a unit or "Apartments" is the property's. */
 function getNameContextBonus(name: PhraseMatch | undefined, { tokens }: Query): number {
-  if (!name?.coversField || name.typoCount > 0) return 0;
-  const next = tokens.slice(name.queryEnd).find(({ role }) => role !== 'stopWord');
-  const followsOtherWords = tokens.slice(0, name.queryStart).filter(isSignificant).length > 1;
-  return next?.role === 'unit' && followsOtherWords ? NAME_CONTEXT_BONUS : 0;
+  if (!name?.coversField || name.isAmbiguous) return 0;
+  const hasSuffix = tokens
+    .slice(name.queryEnd - 1, name.queryEnd + 1)
+    .some(({ role, normalized }) => role === 'unit' || normalized === APARTMENTS);
+  const followsOtherWords = tokens.slice(0, name.queryStart).filter(isKeyword).length > 1;
+  return hasSuffix && followsOtherWords ? NAME_CONTEXT_BONUS : 0;
 }
 
 /** Greedily assigns each query token to at most one field, in order of priority. */

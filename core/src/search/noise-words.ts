@@ -5,18 +5,18 @@ import type { Token } from './tokenizer';
 const NOISE_WORDS = parseWordSet(`
   a about across addr address after also am an any are around arrival arrive arriving as asap ask
   attention attn be been before behind between beware box bring but buzz buzzer by call callbox
-  can cannot cant cell code come coming contact could customer deliver delivered delivery
+  called can cannot cant cell code come coming contact could customer deliver delivered delivery
   destination did directions do dog doing dont door doorbell doorstep down downstairs drop dropoff
-  either elevator enter entrance eta find fl floor flr for from get go going got hand has have he
-  hello help her here hey hi him his how http https i if ill im inside instructions is it item
-  items its ive just knock leasing leave left let live lives lobby located location locker looking
-  mailroom make map maps me meet message mi might min mins my name navigate near need next not
-  note notes now off office ok okay once only opposite or order other our ours out outside over
-  package parcel past phone pick pickup please pls plz pm porch rear recipient right ring says
-  send she ship shipping should so some stairs staying still stop sure take text thank thanks that
-  their them then there theres these they this those thru thx til to today told too tracking try
-  unit until up upstairs us use using very wait want was we went were what whats when where which
-  who with would www you youll your youre
+  either elevator enter entrance eta find fl floor flr for from get give go going got hand has
+  have he hello help her here hey hi him his how http https i if ill im inside instructions is it
+  item items its ive just knock leasing leave left let live lives lobby located location locker
+  lol looking mailroom make map maps me meet message mi might min mins moved my name navigate near
+  need next not note notes now off office ok okay omw once only opposite or order other our ours
+  out outside over package paid parcel past phone pick pickup please pls plz pm porch rear
+  recipient right ring said says send she ship shipping should so some stairs staying still stop
+  sure take text thank thanks that their them then there theres these they this those thru thx til
+  to today told too tracking try uh um unit until up upstairs us use using very wait want was we
+  went were what whats when where which who with would www yeah you youll your youre
   dejar direccion en entregar favor gracias hola para por puerta timbre vivo`);
 
 /** These also occur in names, so adjacent tokens decide: "gate code" is noise, "Oak Gate" is not. */

@@ -155,6 +155,11 @@ export function getMatchedTokens(query: QueryToken[], phrase: PhraseMatch): Quer
   return query.slice(phrase.queryStart, phrase.queryEnd);
 }
 
+export function isBareNumber({ queryStart, queryEnd }: PhraseMatch, query: QueryToken[]): boolean {
+  const numeralKind = query[queryStart]?.numeralKind;
+  return queryEnd - queryStart === 1 && (numeralKind === 'cardinal' || numeralKind === 'roman');
+}
+
 /** Returns every match that includes a keyword. Matches may overlap. */
 export function findPhraseMatches(query: QueryToken[], field: Token[]): PhraseMatch[] {
   const phrases: PhraseMatch[] = [];

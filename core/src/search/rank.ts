@@ -30,6 +30,8 @@ export type MatchPartition<T = Rankable> = Record<SearchResult['match'], ScoredC
 const NEAR_DRIVER_METERS = 15_000;
 /** Beyond this distance, an exact match can lose to a nearby match with a typo. */
 const LOCAL_METERS = 80_000;
+/** A name in a long text is a coincidence if another property outscores it by this much. */
+const INCIDENTAL_SCORE_MARGIN = 0.3;
 const MAP_BONUS = 0.002;
 
 /** Only breaks ties within a city, and exceeds the cost of a typo from about 100 km. */
@@ -82,8 +84,11 @@ function supersedes(better: ScoredCandidate, candidate: ScoredCandidate): boolea
   }
   // The driver's own street with another house number is likelier than a distant exact address.
   if (better.matchClass === 'nearbyAddress' && !isLocal(candidate)) return true;
-  const isExactAddress = alignment.street?.houseNumberDifference === 0;
-  return !isExactAddress && matchesSuperset(better.alignment, alignment);
+  if (alignment.street?.houseNumberDifference === 0) return false;
+  const isIncidental =
+    countExtraTokens(alignment) > 0 &&
+    better.alignment.score - alignment.score > INCIDENTAL_SCORE_MARGIN;
+  return isIncidental || matchesSuperset(better.alignment, alignment);
 }
 
 /** Splits `candidates` into full and close matches, each by descending score. Drops non-matches. */

@@ -1,7 +1,7 @@
 import type { Street } from './document';
 import { getHouseNumberDifference, joinDigitGroups } from './house-numbers';
 import { DIRECTIONS } from './lexicon';
-import { findPhraseMatches, type PhraseMatch } from './phrase-match';
+import { findPhraseMatches, isBareNumber, type PhraseMatch } from './phrase-match';
 import { getTokenWeight, type QueryToken } from './query';
 import { matchToken } from './token-match';
 import { isKeyword, type Token } from './tokenizer';
@@ -105,12 +105,6 @@ function consumeHouseNumber(
   street.score += scoreHouseNumber(street.houseNumberDifference);
 }
 
-/** The number in "Oak Ridge 2" or "Oak Ridge II" does not mean 2nd St. */
-function isBareNumber({ queryStart, queryEnd }: StreetMatch, query: QueryToken[]): boolean {
-  const numeralKind = query[queryStart]?.numeralKind;
-  return queryEnd - queryStart === 1 && (numeralKind === 'cardinal' || numeralKind === 'roman');
-}
-
 export function findStreetMatches(
   query: QueryToken[],
   { houseNumber, directions, name, type }: Street,
@@ -131,5 +125,6 @@ export function findStreetMatches(
     street.score -= street.missingDirections.length * MISSING_DIRECTION_PENALTY;
     return street;
   });
+  // The number in "Oak Ridge 2" or "Oak Ridge II" does not mean 2nd St.
   return streets.filter((street) => !isBareNumber(street, query));
 }

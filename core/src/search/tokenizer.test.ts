@@ -29,6 +29,7 @@ test.each([
   ['a ZIP+4', '78745-1234', '78745'],
   ['a state and a ZIP without a space', 'TX78745', 'tx 78745'],
   ['percent-encoding', '40%20Elm%2C+Austin', '40 elm austin'],
+  ['HTML', '<b>40&nbsp;Elm</b>', '40 elm'],
   ['a fractional house number', '40½ Elm', '40 elm'],
   ['a Roman numeral', 'Oak IV', 'oak 4'],
   ['digits scanned for letters', 'WASH1NGT0N', 'washington'],

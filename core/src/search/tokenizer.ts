@@ -21,6 +21,9 @@ const NORMALIZATIONS: Replacement[] = [
   // Combining accents, invisible formatting characters and apostrophes.
   [/[\u0300-\u036f\ufe0f\p{Cf}'’‘`]/gu, ''],
   [/ {2,}/g, ' '],
+  // HTML tags and entities.
+  [/<\/?[a-z]+ ?\/?>/g, ','],
+  [/&(nbsp|amp);/g, ' '],
   // Percent-encoded punctuation in a map link.
   [/%(2c|0a)/g, ','],
   [/%[23][\da-f]/g, ' '],

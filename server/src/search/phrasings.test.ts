@@ -114,6 +114,7 @@ describe.each([
     ['Prince Hall, 12 Calle Sol, San Juan', PRINCE_HALL],
     ['Village on the Lake', 'The Village'],
     ['1170 Mcllstr St, San Francisco', PRINCE_HALL],
+    ['The Village Apts called, Westwood Lofts Austin dude', 'Westwood Lofts'],
     ['Prince Albert Apartments', PRINCE_HALL],
     ['Prince Apartments', PRINCE_HALL],
     ['Prince Hall Towers', PRINCE_HALL],

@@ -29,6 +29,7 @@ export const MAX_NAME_TOKENS = 6;
 const MAX_CITY_TOKENS = 3;
 const MAX_STREET_NAME_TOKENS = 4;
 const MAX_HOUSE_NUMBERS = 8;
+const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 
 export function isSatisfiable(filter: TermFilter): boolean {
   return filter.length > 0 && filter.every((terms) => terms.length > 0);
@@ -93,6 +94,13 @@ export function buildNamePrefixFilter(
   return isTruncated
     ? [prefixTerms, ...buildAllKeywordsFilter(keywords, corrections)]
     : [prefixTerms];
+}
+
+/** Splits a one-letter query by second letter, because its own posting list is slow to read. */
+export function buildInitialLetterFilters(keywords: QueryToken[]): TermFilter[] {
+  const key = joinTokens(keywords, 'raw');
+  if (key.length !== 1) return [];
+  return Array.from(ALPHABET, (letter) => [[toNamePrefixTerm(key + letter)]]);
 }
 
 /** Requires a complete name that equals an n-gram of `minLength` to `maxLength` keywords. */

@@ -2,8 +2,9 @@ import type { Corrections } from './corrections';
 import {
   buildAddressFilter,
   buildAllKeywordsFilter,
-  buildLocalityFilter,
   buildEmbeddedNameFilter,
+  buildInitialLetterFilters,
+  buildLocalityFilter,
   buildNameAndLocalityFilter,
   buildNameFilter,
   buildNamePrefixFilter,
@@ -84,6 +85,7 @@ function buildExactFilters({ query, position }: StageInput): TermFilter[] {
   const filters = [
     name,
     [houseNumbers.map(toHouseNumberTerm), ...allKeywords],
+    ...(position ? [] : buildInitialLetterFilters(keywords)),
     buildNamePrefixFilter(keywords),
     allKeywords,
   ];
@@ -119,17 +121,21 @@ function buildCorrectedFilters(input: StageInput): TermFilter[] {
 function buildEmbeddedFilters(input: StageInput): TermFilter[] {
   const { query, corrections } = input;
   const { keywords } = query;
+  const anyName = buildEmbeddedNameFilter(keywords, 1, MAX_NAME_TOKENS);
   const significantKeywords = keywords.filter(isSignificant);
   const filters = [
     buildNameFilter(significantKeywords, corrections),
-    [...buildEmbeddedNameFilter(keywords, 1, MAX_NAME_TOKENS), ...buildStreetFilter(keywords)],
+    [...anyName, ...buildStreetFilter(keywords)],
     buildEmbeddedNameFilter(keywords, 3, MAX_NAME_TOKENS, corrections),
     buildEmbeddedNameFilter(keywords, 2, 2, corrections),
     buildAllKeywordsFilter(significantKeywords, corrections),
     buildNearbyAddressFilter(keywords, corrections),
     buildEmbeddedNameFilter(keywords, 1, 1),
   ];
-  return applyScopes(filters, buildFuzzyScopes(input));
+  return [
+    ...applyScopes([anyName], [buildLocalityFilter(keywords)]),
+    ...applyScopes(filters, buildFuzzyScopes(input)),
+  ];
 }
 
 function isDistinctive(token: QueryToken): boolean {
