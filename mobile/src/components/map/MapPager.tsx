@@ -64,11 +64,11 @@ export function MapPager({
     carouselRef.current?.scrollTo({ index: activeMap.index, animated: false });
   }, [activeMap.index]);
 
+  // With `keyExtractor`, the carousel would follow a superseded map instead of `activeMap.index`.
   return (
     <Carousel
       ref={carouselRef}
       data={maps}
-      keyExtractor={(map) => map.id}
       defaultIndex={Math.min(defaultIndex, maps.length - 1)}
       style={size}
       loop={false}
@@ -78,7 +78,9 @@ export function MapPager({
       onConfigurePanGesture={configurePanGesture}
       onSnapToItem={activeMap.selectIndex}
       renderItem={({ item, index }) => (
-        <View style={size}>{renderMap(item, index === activeMap.index)}</View>
+        <View key={item.id} style={size}>
+          {renderMap(item, index === activeMap.index)}
+        </View>
       )}
     />
   );

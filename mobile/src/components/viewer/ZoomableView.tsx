@@ -94,7 +94,7 @@ export function ZoomableView({
   useAnimatedReaction(
     () => isZoomedIn(layout, { ...getCamera(), scale: scale.get() }),
     (isNowZoomed, wasZoomed) => {
-      if (isNowZoomed !== Boolean(wasZoomed)) scheduleOnRN(handleZoomChange, isNowZoomed);
+      if (isNowZoomed !== wasZoomed) scheduleOnRN(handleZoomChange, isNowZoomed);
     },
   );
 
