@@ -11,6 +11,8 @@ import { useAccount, useIsOnline } from '@/hooks/useAccount';
 import type { Size } from '@/lib/map/geometry';
 import { hasFullSizeFile } from '@/lib/offline/map-files';
 
+const SNAP_MOMENTUM_SECONDS = 0.2;
+
 export interface ActiveMap {
   map: PropertyMap | undefined;
   index: number;
@@ -72,6 +74,9 @@ export function MapPager({
       defaultIndex={Math.min(defaultIndex, maps.length - 1)}
       style={size}
       loop={false}
+      // The default mode pages only on a flick, and reverts a drag that ends at rest.
+      snapMode="nearest"
+      snapMomentum={SNAP_MOMENTUM_SECONDS}
       overscrollEnabled={false}
       renderWindowSize={3}
       scrollEnabled={isPagingEnabled && maps.length > 1}
