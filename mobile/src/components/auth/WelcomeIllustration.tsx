@@ -14,7 +14,12 @@ export function WelcomeIllustration(): ReactNode {
 
   return (
     <View aria-hidden className="min-h-36 flex-1">
-      <Image source={plan} alt="" contentFit="cover" style={StyleSheet.absoluteFill} />
+      <Image
+        source={plan}
+        accessibilityLabel=""
+        contentFit="cover"
+        style={StyleSheet.absoluteFill}
+      />
       <Svg width="100%" height="101%" style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id="fade" x1="0" y1="0" x2="0" y2="1">

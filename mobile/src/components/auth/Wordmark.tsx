@@ -9,7 +9,7 @@ import logo from '../../../assets/logo.png';
 export function Wordmark(): ReactNode {
   return (
     <View className="flex-row items-center gap-2.5">
-      <Image aria-hidden source={logo} alt="" style={{ width: 36, height: 36 }} />
+      <Image aria-hidden source={logo} accessibilityLabel="" style={{ width: 36, height: 36 }} />
       <Text variant="section">Whichdoor</Text>
     </View>
   );

@@ -42,7 +42,7 @@ export function ApiImage({ path, localUri, onError, ...props }: ApiImageProps): 
   return (
     <Image
       source={source}
-      alt=""
+      accessibilityLabel=""
       style={StyleSheet.absoluteFill}
       cachePolicy={localUri ? 'memory' : 'memory-disk'}
       onError={handleError}

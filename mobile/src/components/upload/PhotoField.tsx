@@ -58,7 +58,8 @@ export function PhotoField({ photo, loadPhoto }: PhotoFieldProps): ReactNode {
         {file && (
           <Image
             source={file.uri}
-            alt="Your photo"
+            accessible
+            accessibilityLabel="Your photo"
             contentFit="contain"
             style={StyleSheet.absoluteFill}
           />

@@ -66,7 +66,9 @@ export function QueuedUploadCard({ id, upload }: { id: string; upload: QueuedUpl
       <MediaCard
         thumbnail={
           <Thumbnail>
-            {file && <Image source={file.uri} alt="" style={StyleSheet.absoluteFill} />}
+            {file && (
+              <Image source={file.uri} accessibilityLabel="" style={StyleSheet.absoluteFill} />
+            )}
           </Thumbnail>
         }
         title={upload.name}

@@ -12,7 +12,7 @@ import type { Size } from '@/lib/map/geometry';
 import { getUploadName } from './UploadCard';
 import { UploadLoader } from './UploadLoader';
 
-const PHOTO_PROPS = { alt: 'Map photo', allowDownscaling: false };
+const PHOTO_PROPS = { accessible: true, accessibilityLabel: 'Map photo', allowDownscaling: false };
 
 interface PhotoViewerProps extends PropsWithChildren {
   title: string;
