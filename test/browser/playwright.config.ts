@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { loadEnvironmentFile } from '@whichdoor/server/settings';
 
-import { findChromium } from './harness/chromium';
+import { CHROMIUM_ARGS, findChromium } from './harness/chromium';
 
 // Timeouts only detect a hang, so they leave room for a heavily loaded machine.
 const TEST_TIMEOUT_MS = 180_000;
@@ -13,6 +13,7 @@ export default defineConfig({
   globalSetup: './global-setup.ts',
   outputDir: '../../test-results',
   fullyParallel: true,
+  workers: 2,
   forbidOnly: true,
   reporter: 'list',
   timeout: TEST_TIMEOUT_MS,
@@ -20,7 +21,7 @@ export default defineConfig({
   use: {
     actionTimeout: STEP_TIMEOUT_MS,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGS },
   },
   projects: [
     { name: 'tests', testMatch: '*.test.ts' },

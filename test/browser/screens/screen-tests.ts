@@ -23,8 +23,6 @@ const SCREEN_STATES = [
   ...MODERATION_STATES,
 ];
 
-export const COLOR_SCHEMES = ['light', 'dark'];
-
 export async function setColorScheme(phone, colorScheme) {
   await phone.page.emulateMedia({ colorScheme });
   await phone.waitForRender();

@@ -1,9 +1,10 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 
-import { COLOR_SCHEMES, declareScreenTests, setColorScheme } from './screen-tests';
+import { declareScreenTests, setColorScheme } from './screen-tests';
 import { test } from '../support/fixtures';
 
 const OUTPUT_DIRECTORY = new URL('../../../screenshots/', import.meta.url);
+const COLOR_SCHEMES = ['light', 'dark'];
 const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 320, height: 568 },

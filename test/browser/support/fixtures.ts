@@ -8,6 +8,12 @@ import { buildStorageState, createSession, PHONE_OPTIONS } from '../harness/devi
 
 export { expect };
 
+/** Runs in the page. It is faster than the `storageState` option, which opens an extra page. */
+function seedLocalStorage({ origin, localStorage: entries }) {
+  if (location.origin !== origin || localStorage.length > 0) return;
+  for (const { name, value } of entries) localStorage.setItem(name, value);
+}
+
 export const test = baseTest.extend({
   /** Overrides for `startAppServer`. */
   serverConfig: [{}, { option: true }],
@@ -38,10 +44,11 @@ export const test = baseTest.extend({
         ...PHONE_OPTIONS,
         baseURL: server.url,
         permissions: ['clipboard-read', 'clipboard-write'],
-        storageState: buildStorageState(server, { session, hasPro, previewSettings }),
         ...contextOptions,
       });
       browserContexts.push(browserContext);
+      const { origins } = buildStorageState(server, { session, hasPro, previewSettings });
+      await browserContext.addInitScript(seedLocalStorage, origins[0]);
       consoleMonitor.watchContext(browserContext);
       return createPhone(browserContext, server, consoleMonitor);
     });

@@ -3,9 +3,9 @@ import { getCenter, getDistance, getStableBox, toViewportPoint } from './geometr
 /** The long edge of a map's `preview` size. */
 export const PREVIEW_RESOLUTION = 900;
 
-/** The page of the current map, which is the first in a carousel. */
+/** The carousel hides its other pages from the accessibility tree. */
 export function getMapImage(phone) {
-  return phone.getByRole('img', /^Map of /).first();
+  return phone.getByRole('img', /^Map of /);
 }
 
 /** Returns the long edge, in pixels, of the largest decoded size of the map, or 0 for none. */

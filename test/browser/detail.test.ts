@@ -1,0 +1,122 @@
+import { openSearchResult, swipeLeft } from './support/actions';
+import { NEW_USER_EMAIL } from './support/demo-data';
+import { expect, test } from './support/fixtures';
+import { getCenter, getStableBox } from './support/geometry';
+import { getMapImage, getMapResolution } from './support/inspection';
+import { addUploads, approveUpload, fetchProperty, hideProperty } from './support/server-setup';
+
+test('Detail renders from the search result before its request completes', async ({ openApp }) => {
+  const phone = await openApp();
+  await phone.disableLongTimers();
+  await phone.network.holdRequests(/^GET \/properties\//);
+
+  await openSearchResult(phone, 'juniper', 'Juniper Court');
+
+  await expect(phone.getText('918 Larkspur Ln, Austin, TX 78745').first()).toBeVisible();
+  await expect.poll(() => getMapResolution(phone)).toBeGreaterThan(0);
+});
+
+test('the map sharpens from the thumbnail to the full size', async ({ addPhone, server }) => {
+  const { width, height } = (await fetchProperty(server, 'juniper')).currentMap;
+  const phone = await addPhone();
+  const releaseRequests = await phone.network.holdRequests(/^GET \/maps\/.*(preview|full)/);
+  await phone.launchApp('/property/{juniper}');
+  await expect.poll(() => getMapResolution(phone)).toBe(240);
+
+  await releaseRequests();
+
+  await expect.poll(() => getMapResolution(phone)).toBe(Math.max(width, height));
+});
+
+test('a missing image file shows the placeholder and the upload prompt', async ({
+  openApp,
+  server,
+  consoleMonitor,
+}) => {
+  consoleMonitor.allowHttpStatus(404);
+  await server.context.media.remove('maps');
+
+  const phone = await openApp({ path: '/property/{juniper}' });
+  await expect(phone.getText("This map didn't load")).toBeVisible();
+
+  await phone.tapButton('Upload a map');
+  await expect(phone.getButton(/^Juniper Court.*Tap to change/)).toBeVisible();
+});
+
+test('an undecodable image shows the placeholder', async ({ addPhone }) => {
+  const phone = await addPhone();
+  await phone.page.route(/\/maps\//, (route) =>
+    route.fulfill({ contentType: 'image/webp', body: 'not an image' }),
+  );
+
+  await phone.launchApp('/property/{juniper}');
+
+  await expect(phone.getText("This map didn't load")).toBeVisible();
+});
+
+test('a swipe shows the older map with its date', async ({ openApp }) => {
+  const phone = await openApp({ path: '/property/{oakRidge}' });
+  await expect(phone.getText('1 / 2 · Current')).toBeVisible();
+
+  await swipeLeft(phone, getMapImage(phone));
+
+  await expect(phone.getText(/^2 \/ 2 · Older, \w{3} \d{4}$/)).toBeVisible();
+  await expect(phone.getButton('Navigate')).toBeVisible();
+});
+
+test('a newly published map replaces the stored one on screen', async ({ openApp, server }) => {
+  const phone = await openApp({ path: '/property/{juniper}' });
+  await expect(phone.getButton('Find a unit')).toBeVisible();
+  const [upload] = await addUploads(server, NEW_USER_EMAIL, 'juniper', 1);
+  await approveUpload(server, upload.id);
+  const releaseRequests = await phone.network.holdRequests(/^GET \/properties\//);
+  await phone.launchApp('/property/{juniper}');
+  await expect(getMapImage(phone)).toBeInViewport();
+
+  await releaseRequests();
+
+  await expect(phone.getText('1 / 2 · Current')).toBeVisible();
+  await expect(getMapImage(phone)).toBeInViewport({ ratio: 0.99 });
+  const { width, height } = await getStableBox(getMapImage(phone));
+  expect(width / height).toBeCloseTo(upload.width / upload.height);
+});
+
+test('a tap on the map opens the viewer', async ({ openApp }) => {
+  const phone = await openApp({ path: '/property/{juniper}' });
+
+  await phone.touchscreen.tapPoint(getCenter(await getStableBox(getMapImage(phone))));
+
+  await expect(phone.getButton('Zoom in')).toBeVisible();
+});
+
+test('Navigate opens the maps app at the coordinates', async ({ openApp }) => {
+  const phone = await openApp({ path: '/property/{oakRidge}' });
+
+  await phone.tapButton('Navigate');
+
+  await expect.poll(phone.getOpenedUrls).toEqual([expect.stringContaining('=30.207,-97.796')]);
+});
+
+test('Report a problem opens Support with the property filled in', async ({ openApp }) => {
+  const phone = await openApp({ path: '/property/{juniper}' });
+
+  await phone.tapButton('Report a problem with this map');
+
+  await expect(phone.getField('Subject')).toHaveValue('Problem with the map of Juniper Court');
+  await expect(phone.getField('Message')).toHaveValue(/918 Larkspur Ln/);
+});
+
+test('a stored property that has been hidden is no longer shown', async ({
+  openApp,
+  server,
+  consoleMonitor,
+}) => {
+  consoleMonitor.allowHttpStatus(404);
+  const phone = await openApp({ path: '/property/{juniper}' });
+  await expect(phone.getButton('Find a unit')).toBeVisible();
+
+  await hideProperty(server, 'juniper');
+  await phone.launchApp('/property/{juniper}');
+
+  await expect(phone.getText('That property is no longer listed.')).toBeVisible();
+});
