@@ -15,7 +15,9 @@ export function AccountCard(): ReactNode {
         <Icon name="person" size={26} color="on-accent" />
       </View>
       <View className="flex-1 gap-1.5">
-        <Text variant="strong">{isEmail ? user.authSubject : formatPhone(user.authSubject)}</Text>
+        <Text variant="strong" numberOfLines={1} ellipsizeMode="middle">
+          {isEmail ? user.authSubject : formatPhone(user.authSubject)}
+        </Text>
         <View className="flex-row flex-wrap gap-1.5">
           {hasPro ? (
             <Tag tone="success" icon="checkmark-circle" label="Whichdoor Pro" />

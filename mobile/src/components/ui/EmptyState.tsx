@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { getErrorMessage, UnreachableError } from '@/lib/api/failures';
@@ -9,6 +9,9 @@ import { SHADOWS } from '@/theme/tokens';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+
+/** In a shorter window the illustration would push the action button under the tab bar. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 650;
 
 function Illustration({ icon }: { icon: IconName }): ReactNode {
   const palette = usePalette();
@@ -49,9 +52,11 @@ interface EmptyStateProps extends PropsWithChildren {
 
 /** `children` are the action buttons. */
 export function EmptyState({ icon, title, message, children }: EmptyStateProps): ReactNode {
+  const { height } = useWindowDimensions();
+
   return (
     <View className="grow items-center justify-center gap-2 px-2 py-6">
-      <Illustration icon={icon} />
+      {height >= MIN_ILLUSTRATED_WINDOW_HEIGHT && <Illustration icon={icon} />}
       <Text role="heading" aria-live="polite" variant="section" className="text-center">
         {title}
       </Text>

@@ -22,7 +22,7 @@ function getSearchStatus({ queryText, match, activePin, activeIndex }: UnitSearc
     return {
       icon: 'help-circle',
       title: `No match for “${queryText}”`,
-      detail: 'Check the number, or try the building',
+      detail: 'Check it, or try the building',
     };
   }
   const { title, detail } = getUnitLabels(match, activePin);

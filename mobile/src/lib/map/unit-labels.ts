@@ -37,7 +37,7 @@ export function getUnitLabels(match: UnitMatch, pin: Pin): UnitLabels {
       return {
         marker: 'Best guess',
         title: building ? `Probably building ${building}` : 'Probably here',
-        detail: 'A guess from the number. Check the signs.',
+        detail: 'A guess, so check the signs',
       };
   }
 }
