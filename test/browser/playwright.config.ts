@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { loadEnvironmentFile } from '@whichdoor/server/settings';
 
-import { CHROMIUM_ARGS, findChromium } from './harness/chromium';
+import { CHROMIUM_ARGS } from './harness/chromium';
 
 // Timeouts only detect a hang, so they leave room for a heavily loaded machine.
 const TEST_TIMEOUT_MS = 180_000;
@@ -21,7 +21,8 @@ export default defineConfig({
   use: {
     actionTimeout: STEP_TIMEOUT_MS,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: CHROMIUM_ARGS },
+    // The global setup resolves CHROMIUM_PATH before a worker loads this file.
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH, args: CHROMIUM_ARGS },
   },
   projects: [
     { name: 'tests', testMatch: '*.test.ts' },
