@@ -4,6 +4,7 @@ import {
   formatDistance,
   formatFullAddress,
   formatRecentDay,
+  formatRelativeTime,
   formatTime,
 } from './format';
 
@@ -51,4 +52,9 @@ test.each([
   ['Mar 2026', new Date(2026, 2, 3)],
 ])('a recent day is formatted as %s', (expected, time) => {
   expect(formatRecentDay(time, new Date(2027, 2, 10, 0, 5))).toBe(expected);
+});
+
+test('a retry time on the next day names the day', () => {
+  const now = new Date(2027, 0, 8, 6, 20);
+  expect(formatRelativeTime(new Date(2027, 0, 9, 6, 14), now)).toBe('tomorrow at 6:14 AM');
 });

@@ -1,6 +1,7 @@
 import type { PropertyMap } from '@whichdoor/core/api/maps';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
+import { formatRelative } from 'date-fns/formatRelative';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 
 const FEET_PER_METER = 3.28084;
@@ -64,6 +65,11 @@ function roundUpToMinute(time: Time): Date {
 
 export function formatTime(time: Time): string {
   return format(roundUpToMinute(time), 'h:mm a');
+}
+
+/** Returns, for example, "tomorrow at 6:14 AM". */
+export function formatRelativeTime(time: Time, now: Time): string {
+  return formatRelative(roundUpToMinute(time), now);
 }
 
 export function formatDateTime(time: Time): string {

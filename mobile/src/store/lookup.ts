@@ -1,3 +1,4 @@
+import type { Property } from '@whichdoor/core/api/properties';
 import type { Resident, ResidentLookup } from '@whichdoor/core/api/residents';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -20,6 +21,8 @@ interface LookupState {
   quota: LookupQuota | null;
   setResId(resId: string): void;
   submitLookup(): Promise<Resident | null>;
+  /** Replaces the displayed resident's property if it has the same id as `property`. */
+  updateProperty(property: Property): void;
 }
 
 export type LookupStore = StoreApi<LookupState>;
@@ -37,6 +40,12 @@ export function createLookupStore(api: ApiClient, signal: AbortSignal): LookupSt
     setResId(resId) {
       // `result` is reset so that a profile is never displayed under a different `resId`.
       if (resId !== get().resId) set({ resId, result: { status: 'idle' } });
+    },
+
+    updateProperty(property) {
+      const { result } = get();
+      if (result.status !== 'found' || result.resident.propertyId !== property.id) return;
+      set({ result: { ...result, resident: { ...result.resident, property } } });
     },
 
     async submitLookup() {

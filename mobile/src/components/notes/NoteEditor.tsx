@@ -72,6 +72,7 @@ export function NoteEditor({ property }: { property: Property }): ReactNode {
       <TextField
         label="Note"
         multiline
+        isTall
         autoFocus
         placeholder="Where to park, which gate, locker hours…"
         value={text}

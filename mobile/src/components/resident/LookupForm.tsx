@@ -6,12 +6,14 @@ import { useStore } from 'zustand';
 import { OfflineBanner } from '@/components/shell/OfflineBanner';
 import { Button, Notice, SearchField } from '@/components/ui';
 import { useAccount } from '@/hooks/useAccount';
+import { updatePropertyCaches } from '@/lib/api/properties';
 import { triggerHaptic } from '@/lib/haptics';
 
 import { LookupNotice } from './LookupNotice';
 
 export function LookupForm(): ReactNode {
-  const { resId, result, quota, setResId, submitLookup } = useStore(useAccount().lookupStore);
+  const account = useAccount();
+  const { resId, result, quota, setResId, submitLookup } = useStore(account.lookupStore);
   const [validationError, setValidationError] = useState<string>();
   const isFound = result.status === 'found';
   const isPending = result.status === 'pending';
@@ -28,7 +30,9 @@ export function LookupForm(): ReactNode {
     if (error) return setValidationError(error.issues[0]?.message);
 
     triggerHaptic();
-    if (await submitLookup()) Keyboard.dismiss();
+    const resident = await submitLookup();
+    if (resident) Keyboard.dismiss();
+    if (resident?.property) updatePropertyCaches(account, resident.property);
   }
 
   return (

@@ -13,7 +13,7 @@ import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { clampValue, fitSize, type Size } from '@/lib/map/geometry';
 import { summarizeUnitMatch } from '@/lib/map/unit-labels';
 
-const CROP_ZOOM = 1.8;
+const CROP_ZOOM = 1.2;
 
 /** Crops around a single pin. With no pin, or several, the whole map is shown. */
 function getImageFrame(map: PropertyMap, viewport: Size, [pin, ...otherPins]: Pin[]): ViewStyle {

@@ -186,3 +186,14 @@ describe('a lookup', () => {
     expect(screen.getByText(/Your next one is at \d+:\d\d [AP]M/)).toBeOnTheScreen();
   });
 });
+
+test("the property's score follows a newer one that Detail loaded", async () => {
+  await lookUpResident();
+  for (let index = 0; index < 3; index += 1) server.addSurvey(property.id);
+  await advanceAppTime(MINUTE);
+
+  await openRoute(`/property/${property.id}`);
+  await performAction(() => router.back());
+
+  expect(screen.getByLabelText('Score 50 out of 100')).toBeOnTheScreen();
+});

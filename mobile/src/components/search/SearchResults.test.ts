@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { ApiError } from '@whichdoor/core/api/errors';
 import { performAction, pressButton, typeText } from '@whichdoor/test/app/interactions';
 import { createSignedInPhone } from '@whichdoor/test/app/phone';
 import { renderApp } from '@whichdoor/test/app/render-app';
@@ -60,4 +61,17 @@ test('Near me is hidden once location is denied', async () => {
   await pressButton('Near me');
 
   expect(screen.queryByText('Near me')).toBeNull();
+});
+
+test('saved matches are labelled as such when the server returns an error', async () => {
+  await searchFor('ridge');
+  await pressButton(/Oak Ridge/);
+  await pressButton('Back');
+  phone.network.interceptRequests('searchProperties', () =>
+    Promise.reject(new ApiError('unavailable', 'Try again.')),
+  );
+
+  await searchFor('oak');
+
+  expect(screen.getByText('Showing saved properties only')).toBeOnTheScreen();
 });

@@ -10,9 +10,9 @@ import { usePropertySearch } from '@/hooks/usePropertySearch';
 import { useRecentProperties } from '@/hooks/useSavedProperties';
 import { openProperty } from '@/lib/navigation';
 
-import { NoFullMatch } from './NoFullMatch';
 import { ResultList } from './ResultList';
 import { buildResultListRows } from './rows';
+import { SearchNotice } from './SearchNotice';
 
 interface SearchResultsProps {
   inputText: string;
@@ -48,7 +48,7 @@ export const SearchResults = memo(function SearchResults({
     <ResultList
       search={search}
       rows={rows}
-      header={<NoFullMatch search={search} />}
+      header={<SearchNotice search={search} />}
       bottomInset={bottomInset}
       onSelect={openResult}
     />

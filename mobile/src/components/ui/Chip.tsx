@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { ScalingPressable, type ScalingPressableProps } from './ScalingPressable';
 import { Text } from './Text';
 
-const CHIP_CLASSES = 'flex-row items-center gap-1.5 rounded-full border';
+const CHIP_CLASSES = 'flex-row items-center rounded-full border';
 
 interface ChipProps {
   label: string;
@@ -27,7 +27,7 @@ function ChipContent({ label, icon, isActive }: ChipProps): ReactNode {
 
 export function Chip(props: ChipProps): ReactNode {
   return (
-    <View className={clsx(CHIP_CLASSES, 'min-h-9 border-border bg-card px-3')}>
+    <View className={clsx(CHIP_CLASSES, 'min-h-9 gap-1 border-border bg-card px-2.5')}>
       <ChipContent {...props} />
     </View>
   );
@@ -44,7 +44,7 @@ export function ChipButton({
       containerClassName="max-w-full"
       className={clsx(
         CHIP_CLASSES,
-        'min-h-12 px-4',
+        'min-h-12 gap-1.5 px-4',
         isActive ? 'border-accent bg-accent' : 'border-border bg-card',
       )}
       {...props}

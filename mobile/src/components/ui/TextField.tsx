@@ -13,13 +13,23 @@ interface TextFieldProps extends BaseInputProps {
   label: string;
   error?: string;
   hint?: string;
+  /** For a `multiline` field that is the screen's main content. */
+  isTall?: boolean;
 }
 
-export function TextField({ label, error, hint, className, ...props }: TextFieldProps): ReactNode {
+export function TextField({
+  label,
+  error,
+  hint,
+  isTall,
+  className,
+  ...props
+}: TextFieldProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
   const palette = usePalette();
   const defaultBorderColor = isFocused ? palette.accent : palette.border;
   const helperText = error ?? hint;
+  const multilineHeight = isTall ? 'max-h-64 min-h-48' : 'max-h-64 min-h-24';
   useAnnouncement(error);
 
   return (
@@ -30,7 +40,7 @@ export function TextField({ label, error, hint, className, ...props }: TextField
         textAlignVertical={props.multiline ? 'top' : 'center'}
         className={clsx(
           'rounded-control border-[1.5px] px-4 py-3.5 font-regular text-[16px]',
-          props.multiline ? 'max-h-64 min-h-24' : 'min-h-14',
+          props.multiline ? multilineHeight : 'min-h-14',
         )}
         style={{
           backgroundColor: palette.panel,

@@ -8,12 +8,14 @@ import type { NewPropertyDraft } from '@/lib/offline/schemas';
 
 interface NewPropertyFieldsProps {
   newProperty: NewPropertyDraft;
+  showsErrors: boolean;
   onChange: (changes: Partial<NewPropertyDraft>) => void;
   onSelectExisting: (property: PropertySummary) => void;
 }
 
 export function NewPropertyFields({
   newProperty,
+  showsErrors,
   onChange,
   onSelectExisting,
 }: NewPropertyFieldsProps): ReactNode {
@@ -21,12 +23,17 @@ export function NewPropertyFields({
   const hasPosition = newProperty.position !== null;
   const idleIcon = hasPosition ? 'checkmark' : 'navigate';
 
+  function getRequiredError(value: string, message: string): string | undefined {
+    return showsErrors && !value.trim() ? message : undefined;
+  }
+
   return (
     <>
       <TextField
         label="Property name"
         autoCapitalize="words"
         value={newProperty.name}
+        error={getRequiredError(newProperty.name, 'Enter the name on the sign.')}
         onChangeText={(name) => onChange({ name })}
       />
       <TextField
@@ -34,6 +41,7 @@ export function NewPropertyFields({
         placeholder="Street, city, state and ZIP"
         autoCapitalize="words"
         value={newProperty.address}
+        error={getRequiredError(newProperty.address, 'Enter the street and city.')}
         onChangeText={(address) => onChange({ address })}
       />
       <ChipRow>

@@ -8,7 +8,7 @@ import { Thumbnail } from '@/components/map/Thumbnail';
 import { Button, ConfirmSheet, MediaCard, Notice, ProgressBar, Tag } from '@/components/ui';
 import { useAccount, useServerTime } from '@/hooks/useAccount';
 import { useRecord } from '@/hooks/useLocalData';
-import { formatRecentDay, formatTime } from '@/lib/format';
+import { formatRecentDay, formatRelativeTime } from '@/lib/format';
 import { openUploadPhoto } from '@/lib/navigation';
 import type { QueuedUpload } from '@/lib/offline/schemas';
 
@@ -47,7 +47,7 @@ export function QueuedUploadCard({ id, upload }: { id: string; upload: QueuedUpl
         <Notice
           tone="warning"
           icon="time-outline"
-          message={`${MESSAGES.uploadLimit} This photo will be sent after ${formatTime(retryAt)}.`}
+          message={`${MESSAGES.uploadLimit} This photo will be sent ${formatRelativeTime(retryAt, now)}.`}
         />
       )}
       {permanentError !== null && (

@@ -89,3 +89,11 @@ test('a new property gets the position at the tap, not at sending', async () => 
 
   expect((await server.driverApi.listUploads()).items).toMatchObject([{ lat: 30.1, lng: -97.1 }]);
 });
+
+test('a new property without an address shows the error at that field', async () => {
+  await openForm({ newProperty: { name: 'Elm Terrace', address: '', position: null } });
+  await submitPhoto();
+
+  expect(screen.getByText('Enter the street and city.')).toBeOnTheScreen();
+  expect(screen.queryByText('Enter the name on the sign.')).toBeNull();
+});

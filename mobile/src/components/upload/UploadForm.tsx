@@ -74,6 +74,7 @@ export function UploadForm(): ReactNode {
           draft.newProperty && (
             <NewPropertyFields
               newProperty={draft.newProperty}
+              showsErrors={submitUpload.error !== null}
               onChange={updateNewProperty}
               onSelectExisting={selectProperty}
             />

@@ -17,7 +17,7 @@ const LABEL_STYLE = { color: PALETTES.light['on-accent'] };
 function ActiveMarker({ label, isGuess }: { label: string; isGuess: boolean }): ReactNode {
   return (
     <View className="absolute inset-0 items-center justify-center">
-      <View testID="unit-marker" className="rounded-full border-[10px] border-light-accent/25">
+      <View testID="unit-marker" className="rounded-full border-[6px] border-light-page/90">
         <View
           className={clsx(
             'h-[104px] w-[104px] rounded-full border-4 border-light-accent',

@@ -19,10 +19,11 @@ const PROPERTY_STALE_TIME_MS = 2000;
 
 /** Writes `property` to every cache that holds it: Detail, searches and the offline copy. */
 export function updatePropertyCaches(
-  { queryClient, localData }: Account,
+  { queryClient, localData, lookupStore }: Account,
   property: Property,
 ): void {
   cacheProperty(queryClient, property);
+  lookupStore.getState().updateProperty(property);
   if (!localData.properties.get(property.id)) return;
   const offlineCopy = property.status === 'active' ? property : undefined;
   localData.properties.applyChanges([[property.id, offlineCopy]]).catch(showErrorToast);

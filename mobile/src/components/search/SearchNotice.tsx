@@ -6,10 +6,23 @@ import type { PropertySearch } from '@/hooks/usePropertySearch';
 
 const NO_MAP_TITLE = 'No map yet. Upload one';
 
-/** The list header for a text search that has no full match. */
-export function NoFullMatch({ search }: { search: PropertySearch }): ReactNode {
+/** The list header for a search that failed or has no full match. */
+export function SearchNotice({ search }: { search: PropertySearch }): ReactNode {
   const { openUploadForSearch } = useOpenUpload();
   const { queryText, results, status } = search;
+  if (status === 'error' && results.length > 0) {
+    return (
+      <MenuGroup>
+        <MenuRow
+          icon="refresh"
+          tone="warning"
+          title="Search didn't work. Try again"
+          detail="Showing saved properties only"
+          onPress={search.refetch}
+        />
+      </MenuGroup>
+    );
+  }
   if (results.some(({ match }) => match === 'full')) return null;
 
   if (status === 'offline' && results.length === 0) {
