@@ -88,7 +88,9 @@ export function PropertyDetail({ property, isPlaceholder, unit }: PropertyDetail
                 message="Hidden. Drivers can't find this property."
               />
             )}
-            {unit !== '' && map && !isPlaceholder && <UnitNotice unit={unit} match={unitMatch} />}
+            {unit !== '' && map && !isPlaceholder && (
+              <UnitNotice unit={unit} match={unitMatch} hasPins={map.pins.length > 0} />
+            )}
             {isFirstFramePainted && <DetailSections property={property} map={map} />}
           </View>
         </View>

@@ -4,15 +4,18 @@ import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui';
 import { summarizeUnitMatch } from '@/lib/map/unit-labels';
 
-export function UnitNotice({ unit, match }: { unit: string; match: UnitMatch | null }): ReactNode {
+interface UnitNoticeProps {
+  unit: string;
+  match: UnitMatch | null;
+  hasPins: boolean;
+}
+
+export function UnitNotice({ unit, match, hasPins }: UnitNoticeProps): ReactNode {
   if (!match) {
-    return (
-      <Notice
-        tone="neutral"
-        icon="help-circle-outline"
-        message={`${unit} isn't marked on this map.`}
-      />
-    );
+    const message = hasPins
+      ? `${unit} isn't marked on this map.`
+      : `${unit}: This map has no marked buildings yet, so zoom in to find it.`;
+    return <Notice tone="neutral" icon="help-circle-outline" message={message} />;
   }
   return <Notice tone="accent" icon="location" message={`${unit}: ${summarizeUnitMatch(match)}`} />;
 }
