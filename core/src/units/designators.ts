@@ -28,10 +28,13 @@ const ANY_DESIGNATOR = new RegExp(
 const TRIMMED_NAME_PATTERN = /[\p{L}\p{N}](.*[\p{L}\p{N}])?/u;
 const FLOOR_PATTERN = /\b\d+(st|nd|rd|th) (floor|flr|fl)\b|\b(floor|flr|fl)[ .]*\d{1,2}\b/gi;
 
+export function normalizeDashes(text: string): string {
+  return text.replace(/[\u2010-\u2015\u2212]/g, '-');
+}
+
 /** Normalizes dashes, whitespace and the fraction in "12 1/2". */
 export function normalizeText(text: string): string {
-  return text
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
+  return normalizeDashes(text)
     .replace(/\s+/g, ' ')
     .replace(/(\d) 1\/2(?!\d)/g, '$1½');
 }

@@ -40,6 +40,50 @@ test.each([
   expect(extractUnit(text)).toEqual({});
 });
 
+test.each([
+  'gate code is #0412',
+  'gate code - #412',
+  'gate code (#412)',
+  'passcode #412',
+  'dial #0412 at the gate',
+  'keypad #412',
+  '#0412* opens the gate',
+  'gate 0412# 12 packages',
+  'Order ID #1204',
+  'leave in package room 101',
+  'park in space 12',
+  'visitor lot B',
+  'the office is in building 3',
+  'across from Bldg H',
+  'next to apt 12',
+])('the instruction %j names no destination', (instruction) => {
+  expect(extractUnit(`40 Elm St, ${instruction}`)).toEqual({});
+});
+
+test.each([
+  ['a gate code', '40 Elm St Lot 14, access #412'],
+  ['a landmark', '40 Elm St, behind building 3, Apt 14'],
+  ['a house number', 'Oak Ridge Apartment 4200 Oak Ridge Dr Apt 14'],
+  ['its own repetition', '40 Elm St Apt 14 #14'],
+  ['a following house number', 'Apt 14 1200 Broadway'],
+  ['a following ZIP', '40 Elm St Apt 14 78745'],
+])('the unit is not confused with %s', (_description, text) => {
+  expect(extractUnit(text)).toEqual({ unit: '14' });
+});
+
+test.each([
+  ['Apt 12–204 Austin', '12-204'],
+  ['Apt 12 - 204, Austin', '12 - 204'],
+  ['Apt 12/204', '12/204'],
+  ['Apt 12 204', '12 204'],
+  ['Apt B 204', 'B 204'],
+  ['Apt 12 1/2', '12 1/2'],
+  ['Apt 12 #204 Austin', '12 #204'],
+  ['Unit 12 Apt 204 Austin', '12 APT 204'],
+])('the compound label in %j is not truncated', (text, unit) => {
+  expect(extractUnit(`40 Elm St ${text}`)).toEqual({ unit });
+});
+
 test('a unit is found wherever it stands in an address', () => {
   const label = fc.stringMatching(/^[A-F]?[1-9]\d{0,3}[A-F]?$/);
   const designator = fc.constantFrom('Apt ', 'apt. ', 'UNIT ', '#', '# ', 'Suite ', 'Apartment #');

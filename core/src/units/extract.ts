@@ -1,3 +1,5 @@
+import { normalizeDashes } from './designators';
+
 export interface UnitAddress {
   unit?: string;
   building?: string;
@@ -97,9 +99,51 @@ export function findUnitMentions(text: string): UnitMention[] {
   return mentions;
 }
 
+const CODE_WORDS = `${OTHER_NUMBERED_THINGS}|\\w+code|keypad|callbox|access|entry|dial|press|enter`;
+/** Precedes a "#" that belongs to a code or a reference number: "gate code is #412", "0412# 3". */
+const CODE_PREFIX_PATTERN = new RegExp(`(?:\\b(?:${CODE_WORDS})(?: is| id)?[\\s.:=(-]*|\\d)$`, 'i');
+
+/** Precedes a unit or a building that is only a reference point: "across from building 3". */
+const LANDMARK_PREFIX_PATTERN = endingIn(
+  'across from|next to|beside|behind|near|opposite|past|park (?:in|by)|office (?:is )?(?:in|at)|' +
+    'package|laundry|locker|visitor',
+);
+
+/** Matches "Oak Ridge Apartment 4200 Oak Ridge Dr" up to the end of the house number. */
+const NAME_AND_HOUSE_NUMBER_PATTERN = new RegExp(
+  `^\\D*[a-z] apartment\\s+\\d+(?= (?:\\w+ ){1,4}(?:${ADDRESS_ENDINGS})\\b)`,
+  'i',
+);
+
+// Without a designator the second number must end its clause, or it could be a house number.
+const UNDESIGNATED_SUFFIX = `[ ./-]+\\d{1,4}(?:[a-z]|/2)?${CLAUSE_END}`;
+const DESIGNATED_SUFFIX = ` *(?:#|(?:${UNIT_WORDS})${GAP}) ?${LABEL}(?![*#])`;
+/** Matches the second part of a compound label, such as "12/204", "B 204" or "12 Apt 204". */
+const LABEL_SUFFIX_PATTERN = new RegExp(`^(?:${UNDESIGNATED_SUFFIX}|${DESIGNATED_SUFFIX})`, 'i');
+
+/** False if the surrounding `text` shows that `mention` is not the recipient's unit or building. */
+function isDestination(text: string, { start, end }: UnitMention): boolean {
+  const prefix = text.slice(0, start);
+  const isCode = text[start] === '#' && (CODE_PREFIX_PATTERN.test(prefix) || text[end] === '*');
+  const isHouseNumber = NAME_AND_HOUSE_NUMBER_PATTERN.exec(text)?.[0].length === end;
+  return !isCode && !isHouseNumber && !LANDMARK_PREFIX_PATTERN.test(prefix);
+}
+
+/** A truncated label would name a different unit: 12 instead of "12 - 204". */
+function readFullLabel(text: string, { label, end }: UnitMention): string {
+  const [suffix = '', suffixLabel] = LABEL_SUFFIX_PATTERN.exec(text.slice(end).toUpperCase()) ?? [];
+  const isRepeated = suffixLabel === label;
+  return isRepeated ? label : label + suffix;
+}
+
 /** The unit and building in a typed or pasted address, in capitals. */
-export function extractUnit(text: string): UnitAddress {
+export function extractUnit(input: string): UnitAddress {
+  const text = normalizeDashes(input);
   const address: UnitAddress = {};
-  for (const { part, label } of findUnitMentions(text)) address[part] ??= label;
+  for (const mention of findUnitMentions(text)) {
+    if (!isDestination(text, mention)) continue;
+    if (mention.part === 'building') address.building ??= mention.label;
+    else address.unit ??= readFullLabel(text, mention);
+  }
   return address;
 }
