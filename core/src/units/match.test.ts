@@ -151,6 +151,17 @@ describe('findUnit', () => {
     expect(summarizeMatch(map, text)).toBeNull();
   });
 
+  it.each(['North Gate 2', 'Visitor Parking 2', 'Mailbox 2', 'Elevator 2', 'Office 2', 'Phase 2'])(
+    'does not match building 2 to the pin "%s"',
+    (building) => {
+      expect(findUnit([createPin(building)], 'Bldg 2')).toBeNull();
+    },
+  );
+
+  it('matches building 2 inside a numbered phase', () => {
+    expect(findUnit([createPin('Phase 1 Bldg 2')], 'Bldg 2')).toMatchObject({ kind: 'building' });
+  });
+
   it.each([
     ['doors', 'apt. 14b', { unit: '14B' }],
     ['sections', 'NORTH 3 - 304', { building: 'North 3', unit: '304' }],

@@ -10,7 +10,11 @@ export interface ParsedPin {
   ranges: UnitRange[];
 }
 
-const AMENITY_PATTERN = /^(CARPORT|ENTRANCE|GARAGE|GATE|LAUNDRY|LOCKER|MAIL|PARKING|POOL)S?$/;
+const AMENITY_WORDS =
+  'CARPORT|DUMPSTER|ELEVATOR|ENTRANCE|ENTRY|EXIT|GARAGE|GATE|LAUNDRY|LOCKER|MAIL|MAILBOX|OFFICE|' +
+  'PARKING|POOL|STAIR|STORAGE|TRASH';
+const AMENITY_PATTERN = new RegExp(`^(${AMENITY_WORDS})(E?S)?$`);
+const NUMBERED_SECTION_PATTERN = /^(PHASE|SECTION) \w+$/;
 
 export function parsePin(pin: Pin): ParsedPin {
   const building = parseIdentifier(normalizeName(pin.building ?? ''));
@@ -21,9 +25,12 @@ export function findFirstNonEmpty(...candidateLists: ParsedPin[][]): ParsedPin[]
   return candidateLists.find((pins) => pins.length > 0) ?? [];
 }
 
-/** True for "North 3", false for "B 3" and "Gate 3". */
-function hasSectionPrefix([token]: Identifier): boolean {
-  return typeof token === 'string' && token.length > 1 && !AMENITY_PATTERN.test(token);
+/** True for "North 3", false for "B 3", "North Gate 3" and "Phase 3". */
+function hasSectionPrefix(building: Identifier): boolean {
+  const [firstToken] = building;
+  if (typeof firstToken !== 'string' || firstToken.length === 1) return false;
+  const isAmenity = building.some((token) => AMENITY_PATTERN.test(String(token)));
+  return !isAmenity && !NUMBERED_SECTION_PATTERN.test(building.join(' '));
 }
 
 /** Without an exact match, "3" matches "North 3" and "South 3". */
