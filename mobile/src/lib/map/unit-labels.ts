@@ -31,7 +31,7 @@ export function getUnitLabels(match: UnitMatch, pin: Pin): UnitLabels {
       return {
         marker: `Building ${building}`,
         title: `Building ${building}`,
-        detail: match.unit ? `Unit ${match.unit} isn't listed on this map` : formatUnitList(pin),
+        detail: match.unit ? `Unit ${match.unit} isn't listed here` : formatUnitList(pin),
       };
     case 'guess':
       return {
@@ -50,5 +50,8 @@ export function summarizeUnitMatch(match: UnitMatch): string {
   const [pin, ...otherPins] = match.pins;
   if (!pin || otherPins.length > 0) return `${match.pins.length} possible places`;
   if (match.kind === 'unit' && !pin.building) return 'Marked on the map';
-  return getUnitLabels(match, pin).title;
+
+  const { title } = getUnitLabels(match, pin);
+  const isUnitUnlisted = match.kind === 'building' && match.unit && pin.units;
+  return isUnitUnlisted ? `${title}, unit not listed` : title;
 }
