@@ -187,6 +187,19 @@ describe.each([3, -3])('a device clock that is off by %i days', (dayCount) => {
     expect(getConflict()).toBeUndefined();
   });
 
+  test('an offline edit loses to a later one after the clock is corrected', async () => {
+    server.shiftDeviceClock(dayCount * DAY);
+    await phone.restartApp();
+    phone.network.setConnected(false);
+    await phone.saveNote(property, 'Older');
+    server.shiftDeviceClock(-dayCount * DAY);
+    await saveOnOtherPhone('Newer');
+
+    await phone.reconnect();
+
+    expect(await listServerTexts()).toEqual(['Newer']);
+  });
+
   test('an edit made after an offline restart loses to a later one', async () => {
     server.shiftDeviceClock(dayCount * DAY);
     await phone.restartApp();

@@ -55,7 +55,11 @@ async function pushNote(context: SyncContext, id: string): Promise<void> {
 
   // The device clock may have changed before or after the edit. The later of the timestamps under
   // the offset at edit time and under the current offset preserves a fresh edit in both cases.
-  const getEditTime = (): number => Math.max(updatedAt, dirtySince + profile.get().clockOffsetMs);
+  function getEditTime(): number {
+    // The clock was set back after the edit, so the current offset would date it in the future.
+    if (dirtySince > Date.now()) return updatedAt;
+    return Math.max(updatedAt, dirtySince + profile.get().clockOffsetMs);
+  }
   const sentEditTime = getEditTime();
   const { serverNote, conflictReason } = await sendNote(context.api, id, text, sentEditTime);
 
