@@ -36,6 +36,27 @@ test('a favorite added offline is sent on reconnect', async () => {
   expect(await listServerIds()).toEqual([property.id]);
 });
 
+test('a favorite added before its pins loaded gets them on reconnect', async () => {
+  const pins = [{ x: 0.5, y: 0.5, building: '12' }];
+  await server.moderatorApi.putPins(property.currentMap.id, pins);
+  phone.network.setConnected(false);
+  await phone.addFavorite(property);
+
+  await phone.reconnect();
+
+  expect(phone.localData.properties.get(property.id).maps[0].pins).toEqual(pins);
+});
+
+test('a favorite added from a stale copy gets the current map on reconnect', async () => {
+  const newMap = server.addMap(property.id);
+  phone.network.setConnected(false);
+  await phone.addFavorite(property);
+
+  await phone.reconnect();
+
+  expect(hasFullSizeFile(phone.localData.mapFiles.store.getState(), newMap)).toBe(true);
+});
+
 test('a favorite removed offline is not restored by the pull at the next launch', async () => {
   await phone.addFavorite(property);
   phone.network.setReachable(false);

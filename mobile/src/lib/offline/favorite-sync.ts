@@ -17,7 +17,7 @@ export interface FavoriteSync extends SyncTask {
 }
 
 async function pushFavorite({ api, localData }: SyncContext, id: string): Promise<void> {
-  const { favorites } = localData;
+  const { favorites, properties } = localData;
   await favorites.flushWrites();
   const favorite = favorites.get(id);
   if (!favorite?.dirtyField) return;
@@ -26,6 +26,8 @@ async function pushFavorite({ api, localData }: SyncContext, id: string): Promis
   try {
     if (favorite.isFavorite) {
       await api.putFavorite(id, { lastOpenedAt: new Date(favorite.lastOpenedAt).toISOString() });
+      // The starred copy can be stale, or a search result that has no pins.
+      if (favorite.dirtyField === 'isFavorite') await properties.set(id, await api.getProperty(id));
       syncedFavorite = { ...favorite, dirtyField: null };
     } else {
       await api.deleteFavorite(id);
@@ -83,7 +85,10 @@ export function createFavoriteSync(
 
   function pushChanges(): Promise<void> {
     const dirtyEntries = favorites.entries().filter(([, favorite]) => favorite.dirtyField);
-    return processSequentially(dirtyEntries, signal, ([id]) => pushFavorite(context, id));
+    return processSequentially(dirtyEntries, signal, async ([id, { isFavorite, dirtyField }]) => {
+      await pushFavorite(context, id);
+      if (isFavorite && dirtyField === 'isFavorite') onFavoritesAdded();
+    });
   }
 
   async function pullChanges(): Promise<void> {
