@@ -122,6 +122,13 @@ describe('sign-out', () => {
     expect(describeUnsyncedChanges(phone.localData)).toEqual(['1 note', '1 map photo', '1 star']);
   });
 
+  test('lists the text of an unresolved note conflict as unsent', async () => {
+    phone.network.failRequests('putNote', new ApiError('not_found', 'No longer listed.'));
+    await phone.saveNote(property, 'North gate');
+
+    expect(describeUnsyncedChanges(phone.localData)).toEqual(['1 note']);
+  });
+
   test("deletes the account's data, also offline", async () => {
     await queueWorkOffline();
     await phone.session.signOut(phone.account);
