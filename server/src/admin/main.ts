@@ -7,6 +7,7 @@ import { LOCAL_DATABASE_URL, migrateDatabase, openDatabase } from '../db/databas
 import { getErrorMessage } from '../logging';
 import { openMediaFolder } from '../media/media-folder';
 import { loadEnvironmentFile } from '../settings';
+import { rethrowForResource } from '../startup';
 import { addAccountCommands } from './account-commands';
 
 loadEnvironmentFile();
@@ -15,11 +16,7 @@ loadEnvironmentFile();
 const db = openDatabase(process.env.DATABASE_URL || LOCAL_DATABASE_URL, pino({ enabled: false }));
 
 async function openContext(): Promise<CatalogueContext> {
-  await migrateDatabase(db).catch((error: unknown) => {
-    throw new Error(
-      `The database that DATABASE_URL names can't be used (${getErrorMessage(error)}).`,
-    );
-  });
+  await migrateDatabase(db).catch(rethrowForResource('The database that DATABASE_URL names'));
   return { db, media: openMediaFolder(process.env.MEDIA_DIR || 'media'), clock: systemClock };
 }
 

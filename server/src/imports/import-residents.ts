@@ -1,11 +1,12 @@
-import { inArray } from 'drizzle-orm';
-
-import { RESIDENT_ROWS, type ResidentRow } from './resident-rows';
+import { RESIDENT_ROWS } from './resident-rows';
 import { runImport, type Entry, type ImportJob, type ImportReporter } from './run-import';
 import type { Database } from '../db/database';
-import { byId } from '../db/rows';
-import { properties } from '../db/schema/properties';
-import { linkByAddress, saveResidents } from '../residents/service';
+import {
+  findUnknownPropertyIds,
+  linkByAddress,
+  saveResidents,
+  type ResidentProfile,
+} from '../residents/service';
 
 interface ResidentImportCounts {
   saved: number;
@@ -17,18 +18,14 @@ interface ResidentImportCounts {
 /** Reports and drops rows with an unknown `propertyId`, for which `saveResidents` would throw. */
 async function dropUnknownPropertyIds(
   db: Database,
-  batch: Entry<ResidentRow>[],
+  batch: Entry<ResidentProfile>[],
   reporter: ImportReporter,
-): Promise<ResidentRow[]> {
-  const propertyIds = batch.flatMap(({ item }) => item.propertyId ?? []);
-  const propertiesById = await db
-    .select({ id: properties.id })
-    .from(properties)
-    .where(inArray(properties.id, propertyIds))
-    .then(byId);
+): Promise<ResidentProfile[]> {
+  const profiles = batch.map(({ item }) => item);
+  const unknownIds = new Set(await findUnknownPropertyIds(db, profiles));
 
   return batch.flatMap(({ lines, item }) => {
-    if (!item.propertyId || propertiesById.has(item.propertyId)) return item;
+    if (!item.propertyId || !unknownIds.has(item.propertyId)) return item;
     reporter.skipped(lines, `No property has the id ${item.propertyId}.`);
     return [];
   });
@@ -40,10 +37,8 @@ export async function importResidents(db: Database, job: ImportJob): Promise<Res
 
   const rowCount = await runImport(job, RESIDENT_ROWS, async (batch) => {
     const rows = await dropUnknownPropertyIds(db, batch, job.reporter);
-    const rowsWithId = rows.filter((row) => row.propertyId);
-    const rowsWithoutId = rows.filter((row) => !row.propertyId);
     // Linked before the save, so that a dry run can count unlinked profiles too.
-    const profiles = [...rowsWithId, ...(await linkByAddress(db, rowsWithoutId))];
+    const profiles = await linkByAddress(db, rows);
 
     if (!job.dryRun) await saveResidents(db, profiles);
     counts.saved += profiles.length;

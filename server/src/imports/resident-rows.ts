@@ -1,16 +1,11 @@
 import { ApiError, parseInput } from '@whichdoor/core/api/errors';
-import {
-  residentInputSchema,
-  resIdSchema,
-  type ResidentInput,
-} from '@whichdoor/core/api/residents';
+import { residentInputSchema, resIdSchema } from '@whichdoor/core/api/residents';
 import { z } from 'zod';
 
 import { ADDRESS_TITLES, tidyAddress, tidyName } from './address';
 import { parseDecimal } from './decimal';
 import type { RowFormat } from './run-import';
-
-export type ResidentRow = ResidentInput & { resId: string };
+import type { ResidentProfile } from '../residents/service';
 
 function numbered(...words: string[]): string[] {
   return words.flatMap((word) => [`${word} number`, `${word} no`, word]);
@@ -67,7 +62,7 @@ function assertNotConverted(fieldLabel: string, text = ''): void {
 }
 
 /** Error messages never quote a cell, because the report must not show a phone or a gate code. */
-export const RESIDENT_ROWS: RowFormat<keyof typeof COLUMNS, ResidentRow> = {
+export const RESIDENT_ROWS: RowFormat<keyof typeof COLUMNS, ResidentProfile> = {
   columns: COLUMNS,
   keyName: 'ResID',
   keyOf: ({ resId }) => resId,

@@ -31,11 +31,15 @@ function createCoverageHandler(context: ServerContext): RequestHandler {
 
   return async (request, response) => {
     await countRequest(keyedHash(context.options.hashKey, networkOf(request)));
-    const q = parseInput(searchRequestSchema, { q: request.query.q }).q?.trim();
-    if (q) {
-      const { items, nextCursor } = await searchProperties(context, { q });
+    const searchText = parseInput(searchRequestSchema, { q: request.query.q }).q?.trim();
+    if (searchText) {
+      const { items, nextCursor } = await searchProperties(context, { q: searchText });
       response.send(
-        renderPage(context, 'coverage-search', { q, items, hasMore: Boolean(nextCursor) }),
+        renderPage(context, 'coverage-search', {
+          q: searchText,
+          items,
+          hasMore: Boolean(nextCursor),
+        }),
       );
       return;
     }

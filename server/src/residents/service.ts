@@ -9,37 +9,48 @@ import { residentProfiles } from '../db/schema/residents';
 import { replaceRow } from '../db/upsert';
 import { findOnlyPropertyAt } from '../search/by-address';
 
-type Profile = ResidentInput & { resId: string };
+export type ResidentProfile = ResidentInput & { resId: string };
 
-async function assertPropertiesExist(db: Database, profiles: Profile[]): Promise<void> {
+/** Returns each `propertyId` in `profiles` that no property has. */
+export async function findUnknownPropertyIds(
+  db: Database,
+  profiles: ResidentProfile[],
+): Promise<string[]> {
   const propertyIds = profiles.flatMap((profile) => profile.propertyId ?? []);
   const existingProperties = await db
     .select({ id: properties.id })
     .from(properties)
     .where(inArray(properties.id, propertyIds))
     .then(byId);
-  const unknownId = propertyIds.find((id) => !existingProperties.has(id));
-  if (unknownId) throw new ApiError('invalid_input', `No property has the id ${unknownId}.`);
+  return propertyIds.filter((id) => !existingProperties.has(id));
 }
 
-/** Sets each profile's `propertyId` if exactly one active property has its address. */
-export async function linkByAddress(db: Database, profiles: Profile[]): Promise<Profile[]> {
-  const propertyIds = await findOnlyPropertyAt(db, profiles);
-  return profiles.map((profile, index) => ({ ...profile, propertyId: propertyIds[index] }));
+/** Sets each missing `propertyId` if exactly one active property has the profile's address. */
+export async function linkByAddress(
+  db: Database,
+  profiles: ResidentProfile[],
+): Promise<ResidentProfile[]> {
+  const linkedProfiles = profiles.filter((profile) => profile.propertyId);
+  const unlinkedProfiles = profiles.filter((profile) => !profile.propertyId);
+  const propertyIds = await findOnlyPropertyAt(db, unlinkedProfiles);
+  return [
+    ...linkedProfiles,
+    ...unlinkedProfiles.map((profile, index) => ({ ...profile, propertyId: propertyIds[index] })),
+  ];
 }
 
 /** Upserts up to 4,000 profiles in one statement. If a `resId` repeats, the last one is saved. */
-export async function saveResidents(db: Database, profiles: Profile[]): Promise<void> {
+export async function saveResidents(db: Database, profiles: ResidentProfile[]): Promise<void> {
   const profilesByResId = new Map(profiles.map((profile) => [profile.resId, profile]));
   const uniqueProfiles = [...profilesByResId.values()];
   if (uniqueProfiles.length === 0) return;
 
-  const linkedProfiles = uniqueProfiles.filter((profile) => profile.propertyId);
-  const unlinkedProfiles = uniqueProfiles.filter((profile) => !profile.propertyId);
-  await assertPropertiesExist(db, linkedProfiles);
+  const [unknownId] = await findUnknownPropertyIds(db, uniqueProfiles);
+  if (unknownId) throw new ApiError('invalid_input', `No property has the id ${unknownId}.`);
+
   await db
     .insert(residentProfiles)
-    .values([...linkedProfiles, ...(await linkByAddress(db, unlinkedProfiles))])
+    .values(await linkByAddress(db, uniqueProfiles))
     .onConflictDoUpdate({ target: residentProfiles.resId, set: replaceRow(residentProfiles) });
 }
 
