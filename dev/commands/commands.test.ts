@@ -65,11 +65,11 @@ function spawnScript(scriptPath, settings, args = []) {
   child.stderr.on('data', (chunk) => (output.stderr += chunk));
   const result = once(child, 'close').then(([exitCode]) => ({ exitCode, ...output }));
 
-  function interrupt() {
+  function interruptScript() {
     child.kill('SIGINT');
     return result;
   }
-  onTestFinished(interrupt);
+  onTestFinished(interruptScript);
 
   /** Resolves with the first capture group of `pattern` in stdout. */
   function waitForOutput(pattern) {
@@ -78,7 +78,7 @@ function spawnScript(scriptPath, settings, args = []) {
       return output.stdout.match(pattern)?.[1];
     }, START_TIMEOUT_MS);
   }
-  return { result, interrupt, waitForOutput };
+  return { result, interruptScript, waitForOutput };
 }
 
 async function startApi() {
@@ -132,7 +132,7 @@ describe('dev:api', () => {
   it('exits with code 0 on SIGINT', async () => {
     const api = await startApi();
 
-    expect(await api.interrupt()).toMatchObject({ exitCode: 0, stderr: '' });
+    expect(await api.interruptScript()).toMatchObject({ exitCode: 0, stderr: '' });
   });
 
   it('generates HASH_KEY only once', async () => {

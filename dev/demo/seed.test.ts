@@ -1,6 +1,8 @@
-import { readdir, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 
 import { findUnit, toUnitQuery } from '@whichdoor/core/units/match';
+import { listMediaFiles, queryRows } from '@whichdoor/test/server/inspection';
+import { getJson } from '@whichdoor/test/server/requests';
 import { startTestServer } from '@whichdoor/test/server/test-server';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
@@ -15,37 +17,28 @@ let driver;
 
 function createFailingMedia(media, maxWriteCount) {
   let writeCount = 0;
-  async function write(filePath, bytes) {
+  async function writeFile(filePath, bytes) {
     writeCount += 1;
     if (writeCount > maxWriteCount) throw new Error('ENOSPC');
     await media.write(filePath, bytes);
   }
-  return { ...media, write };
-}
-
-async function queryRows(query) {
-  return (await server.db.$client.query(query)).rows;
-}
-
-async function listMediaFiles() {
-  return (await readdir(server.context.media.root, { recursive: true })).sort();
+  return { ...media, write: writeFile };
 }
 
 async function dumpTables() {
-  const tables = await queryRows("select tablename from pg_tables where schemaname = 'public'");
+  const tables = await queryRows(
+    server,
+    "select tablename from pg_tables where schemaname = 'public'",
+  );
   return Promise.all(
     tables.map(({ tablename }) =>
-      queryRows(`select entry::text from ${tablename} entry order by 1`),
+      queryRows(server, `select entry::text from ${tablename} entry order by 1`),
     ),
   );
 }
 
-async function getJson(path) {
-  return (await driver.http.get(path).expect(200)).body;
-}
-
 async function getProperty(key) {
-  return getJson(`/properties/${await findPropertyId(server.context, key)}`);
+  return getJson(driver, `/properties/${await findPropertyId(server.context, key)}`);
 }
 
 // Every test runs on a seed that failed partway and was then resumed.
@@ -63,7 +56,7 @@ describe('properties', () => {
   it('publishes each map once', async () => {
     const expectedCount = Object.values(DESIGNS).flat().length;
 
-    expect(await queryRows('select id from property_maps')).toHaveLength(expectedCount);
+    expect(await queryRows(server, 'select id from property_maps')).toHaveLength(expectedCount);
   });
 
   it('makes the newer of two maps current', async () => {
@@ -103,7 +96,7 @@ describe('surveys', () => {
 
 describe('residents', () => {
   it('sets every field of K7P2QX', async () => {
-    const resident = await getJson('/resident/K7P2QX');
+    const resident = await getJson(driver, '/resident/K7P2QX');
 
     expect(resident.gateCode).toBe('#0412*');
     expect(Object.values(resident)).not.toContain(null);
@@ -114,11 +107,11 @@ describe('residents', () => {
     ['noProperty', { property: null }],
     ['noMap', { property: { maps: [] } }],
   ])('includes the %s case', async (key, expected) => {
-    expect(await getJson(`/resident/${RES_IDS[key]}`)).toMatchObject(expected);
+    expect(await getJson(driver, `/resident/${RES_IDS[key]}`)).toMatchObject(expected);
   });
 
   it('includes one inactive resident', async () => {
-    const rows = await queryRows('select res_id from resident_profiles where not active');
+    const rows = await queryRows(server, 'select res_id from resident_profiles where not active');
 
     expect(rows).toEqual([{ res_id: RES_IDS.inactive }]);
   });
@@ -127,7 +120,7 @@ describe('residents', () => {
     [RES_IDS.complete, '12'],
     [RES_IDS.groundFloor, 'B'],
   ])('matches the unit of %s to the pin of building %s', async (resId, building) => {
-    const { unitNumber, buildingNumber, property } = await getJson(`/resident/${resId}`);
+    const { unitNumber, buildingNumber, property } = await getJson(driver, `/resident/${resId}`);
     const query = toUnitQuery({ unit: unitNumber, building: buildingNumber ?? undefined });
 
     expect(findUnit(property.maps[0].pins, query)).toMatchObject({
@@ -139,7 +132,7 @@ describe('residents', () => {
 
 describe('accounts', () => {
   it("sorts the driver's favorites by last opened", async () => {
-    const { items } = await getJson('/favorites');
+    const { items } = await getJson(driver, '/favorites');
 
     expect(items.map(({ name }) => name)).toEqual([
       'Oak Ridge Apartments',
@@ -152,21 +145,23 @@ describe('accounts', () => {
   it('gives the driver a note on Oak Ridge', async () => {
     const propertyId = await findPropertyId(server.context, 'oakRidge');
 
-    expect((await getJson(`/notes/${propertyId}`)).text).toContain('Park by the pool');
+    expect((await getJson(driver, `/notes/${propertyId}`)).text).toContain('Park by the pool');
   });
 
   it('gives the driver a pending and a rejected upload', async () => {
-    const { items } = await getJson('/uploads');
+    const { items } = await getJson(driver, '/uploads');
 
     expect(items.map(({ status }) => status)).toEqual(['pending', 'rejected']);
   });
 
   it('leaves three uploads in the moderation queue', async () => {
-    expect(await queryRows("select id from uploads where status = 'pending'")).toHaveLength(3);
+    expect(await queryRows(server, "select id from uploads where status = 'pending'")).toHaveLength(
+      3,
+    );
   });
 
   it('grants the moderator role to one account', async () => {
-    const rows = await queryRows("select auth_subject from users where role = 'moderator'");
+    const rows = await queryRows(server, "select auth_subject from users where role = 'moderator'");
 
     expect(rows).toEqual([{ auth_subject: MODERATOR_EMAIL }]);
   });
@@ -187,16 +182,16 @@ describe('a repeated run', () => {
 
     await seedDemoData(server.context);
 
-    const { items } = await getJson('/favorites');
+    const { items } = await getJson(driver, '/favorites');
     expect(items.map(({ id }) => id)).not.toContain(propertyId);
   });
 
   it('restores the images into an empty media directory', async () => {
-    const expectedFiles = await listMediaFiles();
+    const expectedFiles = await listMediaFiles(server);
     await rm(server.context.media.root, { recursive: true });
 
     await seedDemoData(server.context);
 
-    expect(await listMediaFiles()).toEqual(expectedFiles);
+    expect(await listMediaFiles(server)).toEqual(expectedFiles);
   });
 });

@@ -54,8 +54,11 @@ export function createFakeDocuments(network) {
         return toStoredFile(directoryUri + name);
       },
       async downloadFile(name, source) {
-        const send = async () => ({ byteCount: documents.downloadBytes });
-        files.set(directoryUri + name, await network.sendRequest('downloadFile', send, [source]));
+        const fetchFile = async () => ({ byteCount: documents.downloadBytes });
+        files.set(
+          directoryUri + name,
+          await network.sendRequest('downloadFile', fetchFile, [source]),
+        );
         return toStoredFile(directoryUri + name);
       },
     };

@@ -91,7 +91,15 @@ test('a response lost after the write leaves one synced favorite', async () => {
   expect(phone.localData.favorites.get(property.id).dirtyField).toBeNull();
 });
 
-test('a refused favorite is reported and blocks no other', async () => {
+test('a rejected favorite is reported', async () => {
+  await server.moderatorApi.updateProperty(property.id, { status: 'hidden' });
+
+  await phone.addFavorite(property);
+
+  expect(toastStore.getState().message).toBe('That property is no longer listed.');
+});
+
+test('a rejected favorite blocks no other', async () => {
   const otherProperty = await server.addMappedProperty();
   phone.network.setConnected(false);
   await phone.addFavorite(property);
@@ -101,7 +109,6 @@ test('a refused favorite is reported and blocks no other', async () => {
   await phone.reconnect();
 
   expect(await listServerIds()).toEqual([otherProperty.id]);
-  expect(toastStore.getState().message).toBe('That property is no longer listed.');
 });
 
 test('a pull removes a favorite that another phone removed', async () => {

@@ -68,7 +68,15 @@ describe('an upload submitted offline', () => {
     expect(listQueuedUploads()[0].permanentError).toBe('The photo is no longer on this phone.');
   });
 
-  test('keeps the reason when it is refused, and blocks no other', async () => {
+  test('keeps the reason when it is rejected', async () => {
+    await server.moderatorApi.updateProperty(property.id, { status: 'hidden' });
+
+    await phone.reconnect();
+
+    expect(listQueuedUploads()[0].permanentError).toBe('That property is no longer listed.');
+  });
+
+  test('blocks no other when it is rejected', async () => {
     const otherProperty = await server.addMappedProperty();
     await phone.submitUpload(otherProperty);
     await server.moderatorApi.updateProperty(property.id, { status: 'hidden' });
@@ -76,7 +84,6 @@ describe('an upload submitted offline', () => {
     await phone.reconnect();
 
     expect(await listServerUploads()).toMatchObject([{ propertyId: otherProperty.id }]);
-    expect(listQueuedUploads()[0].permanentError).toBe('That property is no longer listed.');
   });
 
   test('keeps its photo when the draft of an interrupted submission is discarded', async () => {
