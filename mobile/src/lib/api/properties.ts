@@ -17,7 +17,7 @@ import type { Account } from '../account/account';
 /** Long enough to navigate from Detail to the viewer without a second request. */
 const PROPERTY_STALE_TIME_MS = 2000;
 
-/** Writes `property` to every cache that holds it: Detail, searches and the offline copy. */
+/** Writes `property` to every cache that holds it: Detail, searches, ResID and the offline copy. */
 export function updatePropertyCaches(
   { queryClient, localData, lookupStore }: Account,
   property: Property,
