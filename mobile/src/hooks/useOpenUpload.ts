@@ -3,21 +3,37 @@ import { router } from 'expo-router';
 
 import { classifyPropertyText } from '@/lib/address';
 import { EMPTY_NEW_PROPERTY, type UploadDraft } from '@/lib/offline/schemas';
-import { showErrorToast } from '@/store/toast';
+import { showErrorToast, showToast } from '@/store/toast';
 
 import { useAccount } from './useAccount';
+
+type UploadTarget = Pick<UploadDraft, 'property' | 'newProperty'>;
 
 interface UploadNavigation {
   openUploadForProperty(property: PropertySummary): void;
   openUploadForSearch(queryText: string): void;
 }
 
+function hasPhotoForOtherProperty(draft: UploadDraft, target: UploadTarget): boolean {
+  if (!draft.photo) return false;
+  return draft.property ? draft.property.id !== target.property?.id : draft.newProperty !== null;
+}
+
 /** Opens the upload form with its property field prefilled. */
 export function useOpenUpload(): UploadNavigation {
   const { uploadDraft } = useAccount().localData;
 
-  function openUpload(changes: Partial<UploadDraft>): void {
-    uploadDraft.update(changes).catch(showErrorToast);
+  function openUpload(target: UploadTarget): void {
+    const setTarget = (): void => void uploadDraft.update(target).catch(showErrorToast);
+    // Replacing the target silently could publish the draft's photo under the wrong property.
+    if (hasPhotoForOtherProperty(uploadDraft.get(), target)) {
+      showToast({
+        message: 'This unsent photo is for another property.',
+        action: { label: 'Use it here', onPress: setTarget },
+      });
+    } else {
+      setTarget();
+    }
     router.push('/upload');
   }
 
@@ -26,10 +42,8 @@ export function useOpenUpload(): UploadNavigation {
       openUpload({ property: propertySummarySchema.parse(property), newProperty: null });
     },
     openUploadForSearch(queryText) {
-      openUpload({
-        property: null,
-        newProperty: { ...EMPTY_NEW_PROPERTY, ...classifyPropertyText(queryText) },
-      });
+      const newProperty = { ...EMPTY_NEW_PROPERTY, ...classifyPropertyText(queryText) };
+      openUpload({ property: null, newProperty });
     },
   };
 }

@@ -1,10 +1,10 @@
 import type { Position } from '@whichdoor/core/api/fields';
 import type { SearchResult } from '@whichdoor/core/api/search';
-import { SEARCH_MAX_CHARACTERS } from '@whichdoor/core/limits';
 import { createLocalSearch } from '@whichdoor/core/search/local';
 import { useMemo } from 'react';
 
 import type { Pagination } from '@/components/shell/CardList';
+import { truncateSearchText } from '@/lib/address';
 import { flattenPages } from '@/lib/api/query-cache';
 import { useServerSearch } from '@/lib/api/search';
 
@@ -37,7 +37,7 @@ function useLocalResults(queryText: string, position: Position | null): SearchRe
 /** Returns local matches immediately, and replaces them when the server responds. */
 export function usePropertySearch(inputText: string, position: Position | null): PropertySearch {
   const isOnline = useIsOnline();
-  const queryText = Array.from(inputText.trim()).slice(0, SEARCH_MAX_CHARACTERS).join('');
+  const queryText = truncateSearchText(inputText.trim());
   const debouncedText = useDebouncedValue(queryText, SEARCH_DEBOUNCE_MS);
   const isResponseSlow = useDebouncedValue(queryText, SLOW_RESPONSE_MS) === queryText;
   const localResults = useLocalResults(queryText, position);

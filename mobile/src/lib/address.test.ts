@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 
-import { classifyPropertyText, formatCoordinates, parseCoordinates, splitAddress } from './address';
+import {
+  classifyPropertyText,
+  formatCoordinates,
+  parseCoordinates,
+  splitAddress,
+  truncateSearchText,
+} from './address';
 
 test.each([
   ['Oak Ridge', 'name'],
@@ -48,4 +54,9 @@ test('formatted coordinates parse back to five decimal places', () => {
     });
   });
   fc.assert(invariant, { seed: 1 });
+});
+
+test('search text over the limit is not cut inside a unit number', () => {
+  const prefix = 'x'.repeat(292);
+  expect(truncateSearchText(`${prefix} Apt 1204`)).toBe(`${prefix} Apt`);
 });

@@ -1,4 +1,5 @@
 import { latitudeSchema, longitudeSchema, type Position } from '@whichdoor/core/api/fields';
+import { SEARCH_MAX_CHARACTERS } from '@whichdoor/core/limits';
 
 const HOUSE_NUMBER_PATTERN = /(^|,)\s*\d+\s+\S/;
 const STATE_AND_ZIP_PATTERN = /(?:[\s,]+(?<region>[A-Z]{2}))?(?:[\s,]+(?<zip>\d{5})(?:-\d{4})?)?$/i;
@@ -10,6 +11,14 @@ interface AddressFields {
   city: string;
   region: string;
   postalCode: string;
+}
+
+/** Cuts `text` to the API's limit between words, so that "Apt 1204" never becomes "Apt 120". */
+export function truncateSearchText(text: string): string {
+  const characters = Array.from(text);
+  if (characters.length <= SEARCH_MAX_CHARACTERS) return text;
+  const lastSpaceIndex = characters.lastIndexOf(' ', SEARCH_MAX_CHARACTERS);
+  return characters.slice(0, lastSpaceIndex > 0 ? lastSpaceIndex : SEARCH_MAX_CHARACTERS).join('');
 }
 
 /** Assigns search `text` to the name or the address field of a new property. */

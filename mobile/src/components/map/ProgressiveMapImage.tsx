@@ -27,7 +27,7 @@ export function ProgressiveMapImage({
   onLoad,
   onErrorChange,
 }: ProgressiveMapImageProps): ReactNode {
-  const { localData, mapDownloader } = useAccount();
+  const { localData, mapDownloader, onlineStore } = useAccount();
   const thumbFile = useRecord(localData.mapFiles, getMapFileName(map, 'thumb'));
   const fullFile = useRecord(localData.mapFiles, getMapFileName(map, 'full'));
   const isDownloading = useRecord(mapDownloader, map.id) !== undefined;
@@ -47,8 +47,11 @@ export function ProgressiveMapImage({
     handleLoad();
   }
 
-  function deleteCorruptFile(): void {
-    if (fullFile) localData.mapFiles.deleteFile(fullFile.name).catch(showErrorToast);
+  function handleFullSizeError(): void {
+    if (!fullFile) return;
+    // A decode can also fail for lack of memory, so the file is deleted only if it can be replaced.
+    if (onlineStore.getState()) localData.mapFiles.deleteFile(fullFile.name).catch(showErrorToast);
+    else onErrorChange(true);
   }
 
   return (
@@ -80,7 +83,7 @@ export function ProgressiveMapImage({
           path={map.urls.full}
           localUri={fullFile?.uri}
           onLoad={handleLoad}
-          onError={deleteCorruptFile}
+          onError={handleFullSizeError}
           {...layerProps}
         />
       )}

@@ -27,12 +27,18 @@ async function submitPhoto() {
   await pressButton('Submit');
 }
 
-test('a denied camera is explained, and the library still works', async () => {
+test('a denied camera is explained', async () => {
   phone.services.photoPicker.requestCameraPermission.mockResolvedValue(false);
   await openForm();
 
   await pressButton('Take photo');
   expect(screen.getByText(/Allow camera in settings/)).toBeOnTheScreen();
+});
+
+test('the library works after the camera was denied', async () => {
+  phone.services.photoPicker.requestCameraPermission.mockResolvedValue(false);
+  await openForm();
+  await pressButton('Take photo');
 
   await pressButton('Choose photo');
   expect(screen.getByRole('button', { name: 'Rotate photo' })).toBeOnTheScreen();
@@ -96,4 +102,15 @@ test('a new property without an address shows the error at that field', async ()
 
   expect(screen.getByText('Enter the street and city.')).toBeOnTheScreen();
   expect(screen.queryByText('Enter the name on the sign.')).toBeNull();
+});
+
+test("opening the form from another property keeps an unsent photo's property", async () => {
+  await openForm();
+  await pressButton('Take photo');
+  await pressButton('Back');
+
+  await openRoute(`/property/${server.addProperty({ name: 'Elm Terrace' })}`);
+  await pressButton('Upload a map');
+
+  expect(screen.getByRole('button', { name: /Tap to change/ })).toHaveTextContent(/Oak Ridge/);
 });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { emitLayout, pressButton, typeText } from '@whichdoor/test/app/interactions';
+import { readFile } from '@whichdoor/test/app/fake-file-system';
+import { emitLayout, performAction, pressButton, typeText } from '@whichdoor/test/app/interactions';
 import { createSignedInPhone } from '@whichdoor/test/app/phone';
 import { openRoute, renderApp } from '@whichdoor/test/app/render-app';
 import { createServer } from '@whichdoor/test/app/server';
@@ -9,17 +10,25 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 const CAROUSEL_GESTURE_ID = 'rnrc-gesture-handler';
 const PINS = [{ x: 0.2, y: 0.3, building: '12', units: '1201-1216' }];
 
+let phone;
+
 beforeEach(async () => {
   const server = createServer();
   const { id } = await server.addMappedProperty();
   server.addMap(id, { pins: PINS });
   await server.driverApi.putFavorite(id);
-  await renderApp(await createSignedInPhone(server));
+  phone = await createSignedInPhone(server);
+  await renderApp(phone);
   await openRoute(`/property/${id}/map`);
   await emitLayout();
 });
 
 const isGestureEnabled = (testId) => getByGestureTestId(testId).config.enabled;
+
+function getFullSizeImageProps() {
+  const images = screen.UNSAFE_getAllByType(Image);
+  return images.find((image) => image.props.testID === 'map-full').props;
+}
 
 test('the carousel pages only while the map is not zoomed', async () => {
   expect(isGestureEnabled(CAROUSEL_GESTURE_ID)).toBe(true);
@@ -32,8 +41,7 @@ test('the carousel pages only while the map is not zoomed', async () => {
 });
 
 test('a stored map is decoded from its file without downscaling', () => {
-  const images = screen.UNSAFE_getAllByType(Image);
-  const { props } = images.find((image) => image.props.testID === 'map-full');
+  const props = getFullSizeImageProps();
 
   expect(props.source.uri).toMatch(/^file:/);
   expect(props.allowDownscaling).toBe(false);
@@ -49,4 +57,13 @@ test('an unknown unit marks nothing', async () => {
 
   expect(screen.getByText(/No match/)).toBeOnTheScreen();
   expect(screen.queryByTestId('unit-marker')).toBeNull();
+});
+
+test('a stored map that fails to decode offline is not deleted', async () => {
+  const { source } = getFullSizeImageProps();
+  await performAction(() => phone.network.setConnected(false));
+
+  await performAction(() => getFullSizeImageProps().onError());
+
+  expect(readFile(source.uri).byteCount).toBeGreaterThan(0);
 });

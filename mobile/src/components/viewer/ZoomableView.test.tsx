@@ -110,6 +110,7 @@ test('a fling stops at the same edge as a long pan', async () => {
   await advanceAppTime(5 * SECOND);
 
   const { translateX, translateY } = getTransform();
+  expect(translateY).toBeGreaterThan(0);
   expect(translateX).toBe(translateY);
 });
 
