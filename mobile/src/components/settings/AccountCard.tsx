@@ -19,11 +19,8 @@ export function AccountCard(): ReactNode {
           {isEmail ? user.authSubject : formatPhone(user.authSubject)}
         </Text>
         <View className="flex-row flex-wrap gap-1.5">
-          {hasPro ? (
-            <Tag tone="success" icon="checkmark-circle" label="Whichdoor Pro" />
-          ) : (
-            <Tag tone="warning" label="Pro isn't active" />
-          )}
+          {hasPro === true && <Tag tone="success" icon="checkmark-circle" label="Whichdoor Pro" />}
+          {hasPro === false && <Tag tone="warning" label="Pro isn't active" />}
           {user.role === 'moderator' && (
             <Tag tone="accent" icon="shield-checkmark" label="Moderator" />
           )}

@@ -13,6 +13,16 @@ import { AccountCard } from './AccountCard';
 import { AccountMenu } from './AccountMenu';
 import { HelpMenu } from './HelpMenu';
 
+const INACTIVE_TEXT = {
+  title: 'This needs Whichdoor Pro',
+  message:
+    'Pro comes with buying the app in the App Store or Google Play. If you did, check again. If your company provides it, sign in with the address they gave us.',
+};
+const UNCHECKED_TEXT = {
+  title: "Couldn't check your purchase",
+  message: 'Whichdoor confirms it after you sign in. From then on, it opens with no signal.',
+};
+
 export function ProRequired(): ReactNode {
   const { profileSync, localData } = useAccount();
   const { hasPro } = useProfile();
@@ -38,11 +48,7 @@ export function ProRequired(): ReactNode {
       <ScrollView
         contentContainerStyle={{ gap: GUTTER, padding: GUTTER, paddingBottom: bottom + GUTTER }}
       >
-        <EmptyState
-          icon="key"
-          title="This needs Whichdoor Pro"
-          message="Pro comes with buying the app in the App Store or Google Play. If you did, check again. If your company provides it, sign in with the address they gave us."
-        >
+        <EmptyState icon="key" {...(hasPro === null ? UNCHECKED_TEXT : INACTIVE_TEXT)}>
           <ErrorNotice error={entitlementError} />
           <Button
             icon="refresh"

@@ -75,7 +75,7 @@ export const ACCOUNT_STATES = [
     name: 'pro-check-offline',
     phoneOptions: { hasPro: null },
     beforeLaunch: (phone) => phone.network.goOffline(),
-    expectedText: /Can't reach Whichdoor/,
+    expectedText: "Couldn't check your purchase",
   },
   {
     name: 'settings',
@@ -89,7 +89,12 @@ export const ACCOUNT_STATES = [
     path: '/settings',
     expectedText: '3 uploads waiting',
   },
-  { name: 'settings-bottom', path: '/settings', expectedText: /^Whichdoor \d/ },
+  {
+    name: 'settings-bottom',
+    path: '/settings',
+    afterLaunch: (phone) => phone.getButton('Sign out').evaluate((row) => row.scrollIntoView()),
+    expectedText: /^Whichdoor \d/,
+  },
   {
     name: 'settings-clear-recents-sheet',
     path: '/settings',
