@@ -68,23 +68,25 @@ export function ReviewForm({ upload }: { upload: Upload }): ReactNode {
       {upload.comment !== null && (
         <Notice tone="neutral" icon="chatbubble-outline" message={upload.comment} />
       )}
-      <PropertySelect
-        selected={targetProperty}
-        position={position}
-        newPropertyFields={
-          <>
-            <PropertyFields control={control} />
-            <PossibleDuplicates
-              name={name}
-              address={`${street} ${city}`}
-              position={position}
-              onSelect={setTargetProperty}
-            />
-          </>
-        }
-        onSelect={setTargetProperty}
-        onCreate={() => setTargetProperty(null)}
-      />
+      {isPending && (
+        <PropertySelect
+          selected={targetProperty}
+          position={position}
+          newPropertyFields={
+            <>
+              <PropertyFields control={control} />
+              <PossibleDuplicates
+                name={name}
+                address={`${street} ${city}`}
+                position={position}
+                onSelect={setTargetProperty}
+              />
+            </>
+          }
+          onSelect={setTargetProperty}
+          onCreate={() => setTargetProperty(null)}
+        />
+      )}
       {isRejecting && <RejectSheet onReject={rejectUpload} onClose={() => setIsRejecting(false)} />}
     </ScrollScreen>
   );
