@@ -1,4 +1,4 @@
-import { getCard, openSearchResult } from './support/actions';
+import { getCard, openSearchResult, searchProperties } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { getPropertyCards } from './support/inspection';
 import { OUTAGE_MESSAGE } from './support/network';
@@ -60,8 +60,8 @@ test('a wrong house number lists the property as a close match', async ({ openAp
 test('scrolling loads the next page', async ({ openApp }) => {
   const phone = await openApp();
   await phone.tapButton('Near me');
-  await phone.fillField('Search properties', 'austin');
-  await expect(phone.getHeading(/Newly mapped|Closest to you/)).toHaveCount(0);
+  await expect(phone.getHeading('Closest to you')).toBeVisible();
+  await searchProperties(phone, 'austin');
 
   // The farthest of the 30 demo properties; a page has 20.
   await expect

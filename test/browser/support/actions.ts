@@ -29,10 +29,16 @@ export function getCard(phone, title) {
   return phone.getButton(new RegExp(`^${title}`));
 }
 
-export async function openSearchResult(phone, queryText, propertyName) {
+/** Waits until the results have replaced the suggestions, which may list the same properties. */
+export async function searchProperties(phone, queryText) {
+  const suggestionHeadings = phone.getHeading(/Newly mapped|Closest to you|Recently opened/);
+  await expect(suggestionHeadings.first()).toBeVisible();
   await phone.fillField('Search properties', queryText);
-  // Suggestions stay until the results arrive, and may include the same property.
-  await expect(phone.getHeading(/Newly mapped|Recently opened|Saved on this phone/)).toHaveCount(0);
+  await expect(suggestionHeadings).toHaveCount(0);
+}
+
+export async function openSearchResult(phone, queryText, propertyName) {
+  await searchProperties(phone, queryText);
   await getCard(phone, propertyName).tap();
   await expect(phone.getHeading(propertyName)).toBeVisible();
 }

@@ -1,4 +1,4 @@
-import { waitForOfflineMaps } from '../../support/actions';
+import { searchProperties, waitForOfflineMaps } from '../../support/actions';
 import { DRIVER_EMAIL } from '../../support/demo-data';
 import { OUTAGE_MESSAGE } from '../../support/network';
 
@@ -37,10 +37,7 @@ export const SEARCH_STATES = [
   },
   {
     name: 'search-results',
-    async afterLaunch(phone) {
-      await phone.fillField('Search properties', 'magnolia');
-      await phone.getHeading('Newly mapped').waitFor({ state: 'hidden' });
-    },
+    afterLaunch: (phone) => searchProperties(phone, 'magnolia'),
     expectedText: 'Magnolia Park II',
   },
   {
