@@ -1,6 +1,6 @@
 import { UPLOADS_PER_DAY } from '@whichdoor/core/limits';
 
-import { getCard, pickPhoto, submitPhoto } from './support/actions';
+import { getCard, pickPhoto, startNewProperty, submitPhoto } from './support/actions';
 import { NEW_USER_EMAIL } from './support/demo-data';
 import { expect, test } from './support/fixtures';
 import { addUploads, fetchJson } from './support/server-setup';
@@ -118,8 +118,7 @@ test.describe('for a new property', () => {
 
   test.beforeEach(async ({ openApp }) => {
     phone = await openApp({ path: '/upload' });
-    await phone.tapButton(/^Choose the property/);
-    await phone.tapButton(/^Add a new property/);
+    await startNewProperty(phone);
     await phone.fillField('Property name', 'Sycamore Square');
   });
 

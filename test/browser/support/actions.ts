@@ -112,3 +112,9 @@ export async function submitPhoto(phone, buffer, pickerOptions) {
   await phone.tapButton('Submit');
   await expect(phone.getHeading('My uploads')).toBeVisible();
 }
+
+/** Starts on the upload form. */
+export async function startNewProperty(phone) {
+  await phone.tapButton(/^Choose the property/);
+  await phone.tapButton(/^Add a new property/);
+}

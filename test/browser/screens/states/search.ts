@@ -17,6 +17,12 @@ export const SEARCH_STATES = [
     expectedText: OUTAGE_MESSAGE,
   },
   {
+    name: 'search-error-saved-results',
+    phoneOptions: { email: DRIVER_EMAIL },
+    beforeLaunch: (phone) => phone.network.rejectRequests(SEARCH_REQUESTS),
+    expectedText: 'Showing saved properties only',
+  },
+  {
     name: 'search-empty-database',
     serverConfig: { template: null },
     expectedText: 'No map yet. Upload one',

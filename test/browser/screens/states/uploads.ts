@@ -2,7 +2,7 @@ import { UPLOADS_PER_DAY } from '@whichdoor/core/limits';
 
 import { createSamplePhoto } from '../../../../dev/demo/sample-photo';
 import { plainJpeg } from '../../../server/test-server';
-import { pickPhoto, submitPhoto } from '../../support/actions';
+import { pickPhoto, startNewProperty, submitPhoto } from '../../support/actions';
 import { DRIVER_EMAIL, NEW_USER_EMAIL, PENDING_UPLOAD_IDS } from '../../support/demo-data';
 import { OUTAGE_MESSAGE } from '../../support/network';
 import { addUploads, approveUpload } from '../../support/server-setup';
@@ -66,11 +66,19 @@ export const UPLOAD_STATES = [
     name: 'upload-new-property-duplicates',
     path: '/upload',
     async afterLaunch(phone) {
-      await phone.tapButton(/^Choose the property/);
-      await phone.tapButton(/^Add a new property/);
+      await startNewProperty(phone);
       await phone.fillField('Property name', 'Magnolia Park');
     },
     expectedText: 'Magnolia Park II',
+  },
+  {
+    name: 'upload-new-property-incomplete',
+    path: '/upload',
+    async afterLaunch(phone) {
+      await startNewProperty(phone);
+      await phone.tapButton('Submit');
+    },
+    expectedText: 'Enter the street and city.',
   },
   {
     name: 'upload-terms-sheet',
