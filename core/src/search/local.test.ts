@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 
 import { LONG_FORMS } from './lexicon';
 import { createLocalSearch } from './local';
+import { MemoryIndex } from './retrieval/memory-index';
 
 fc.configureGlobal({ seed: 1, numRuns: 300 });
 
@@ -83,4 +84,12 @@ test('a property with a map ranks above an otherwise equal one', () => {
 test('an empty query without a position keeps the input order', () => {
   const search = createLocalSearch([{ ...OAK_RIDGE, name: 'Zinnia Court' }, OAK_RIDGE]);
   expect(search(' ').map(({ name }) => name)).toEqual(['Zinnia Court', 'Oak Ridge']);
+});
+
+test('a search finds a property that a partly built index has not reached', () => {
+  const properties = [{ ...OAK_RIDGE, name: 'Heron Point' }, OAK_RIDGE];
+  const index = new MemoryIndex(properties);
+  expect(index.indexPendingProperties(1)).toBe(1);
+
+  expect(createLocalSearch(properties, index)('oak ridge')).toMatchObject([OAK_RIDGE]);
 });

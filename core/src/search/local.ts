@@ -10,16 +10,15 @@ const CANDIDATE_LIMIT = 100;
 
 /**
  * Returns a function that searches `properties` in memory, with the server's retrieval stages and
- * ranking. The index is built on the first non-empty query.
+ * ranking. The first non-empty query completes `index`, which a caller can build in advance.
  */
 export function createLocalSearch<T extends PropertyDetails>(
   properties: T[],
+  index = new MemoryIndex(properties),
 ): (text: string, position?: Position) => Ranked<T>[] {
-  let index: MemoryIndex<T> | undefined;
-
   return (text, position) => {
     if (!text.trim()) return rankByDistance(properties, position);
-    index ??= new MemoryIndex(properties);
+    index.indexPendingProperties();
     const search = new StagedSearch<T>(text, position, CANDIDATE_LIMIT);
     const seenProperties = new Set<T>();
     let corrections: Corrections | undefined;

@@ -76,7 +76,7 @@ function matchesSuperset(first: Alignment, second: Alignment): boolean {
 }
 
 /** Whether `better`, which has the higher score, demotes `candidate` to a close match. */
-function supersedes(better: ScoredCandidate, candidate: ScoredCandidate): boolean {
+function supersedesCandidate(better: ScoredCandidate, candidate: ScoredCandidate): boolean {
   const { alignment } = candidate;
   if (better.matchClass === 'full') {
     const hasMoreExtraTokens = countExtraTokens(alignment) > countExtraTokens(better.alignment);
@@ -104,7 +104,7 @@ export function partitionMatches<T extends Rankable>(
     const competitors = full.length > 0 ? full.slice(0, 1) : close;
     const isFull =
       candidate.matchClass === 'full' &&
-      !competitors.some((better) => supersedes(better, candidate));
+      !competitors.some((better) => supersedesCandidate(better, candidate));
     (isFull ? full : close).push(candidate);
   }
   return { full, close };

@@ -1,6 +1,5 @@
 import type { Position } from '@whichdoor/core/api/fields';
 import type { SearchResult } from '@whichdoor/core/api/search';
-import { createLocalSearch } from '@whichdoor/core/search/local';
 import { useMemo } from 'react';
 
 import type { Pagination } from '@/components/shell/CardList';
@@ -8,9 +7,9 @@ import { truncateSearchText } from '@/lib/address';
 import { flattenPages } from '@/lib/api/query-cache';
 import { useServerSearch } from '@/lib/api/search';
 
-import { useAccount, useIsOnline } from './useAccount';
+import { useIsOnline } from './useAccount';
 import { useDebouncedValue } from './useDebouncedValue';
-import { useRecords } from './useLocalData';
+import { useLocalSearch } from './useLocalSearch';
 
 const SEARCH_DEBOUNCE_MS = 120;
 const SLOW_RESPONSE_MS = 500;
@@ -25,22 +24,13 @@ export interface PropertySearch {
   refetch(): void;
 }
 
-function useLocalResults(queryText: string, position: Position | null): SearchResult[] {
-  const properties = useRecords(useAccount().localData.properties);
-  const searchLocally = useMemo(() => createLocalSearch([...properties.values()]), [properties]);
-  return useMemo(
-    () => searchLocally(queryText, position ?? undefined),
-    [searchLocally, queryText, position],
-  );
-}
-
 /** Returns local matches immediately, and replaces them when the server responds. */
 export function usePropertySearch(inputText: string, position: Position | null): PropertySearch {
   const isOnline = useIsOnline();
   const queryText = truncateSearchText(inputText.trim());
   const debouncedText = useDebouncedValue(queryText, SEARCH_DEBOUNCE_MS);
   const isResponseSlow = useDebouncedValue(queryText, SLOW_RESPONSE_MS) === queryText;
-  const localResults = useLocalResults(queryText, position);
+  const localResults = useLocalSearch(queryText, position);
   const serverQuery = useServerSearch({ q: debouncedText, ...position });
   const serverResults = useMemo(() => flattenPages(serverQuery.data), [serverQuery.data]);
 

@@ -60,18 +60,23 @@ function sortByDistance<T extends Position>(entries: Entry<T>[], position: Posit
 export class MemoryIndex<T extends PropertyDetails> {
   private readonly entriesByTerm = new Map<string, Entry<T>[]>();
   private readonly wordsByTypoKey = new Map<string, string[]>();
+  private readonly vocabulary = new Set<string>();
+  private readonly pendingProperties: T[];
 
+  /** `properties` are not searchable until `indexPendingProperties` has processed them. */
   constructor(properties: T[]) {
-    const vocabulary = new Set<string>();
-    for (const property of properties) {
+    this.pendingProperties = [...properties];
+  }
+
+  /** Indexes up to `maxCount` more properties, and returns how many remain. */
+  indexPendingProperties(maxCount = Infinity): number {
+    for (const property of this.pendingProperties.splice(0, maxCount)) {
       const { document, terms } = analyzeProperty(property);
       const entry = { property, document, terms };
-      for (const term of entry.terms) addPosting(this.entriesByTerm, term, entry);
-      for (const word of getVocabularyWords(document)) vocabulary.add(word);
+      for (const term of terms) addPosting(this.entriesByTerm, term, entry);
+      for (const word of getVocabularyWords(document)) this.addVocabularyWord(word);
     }
-    for (const word of vocabulary) {
-      for (const key of getTypoKeys(word)) addPosting(this.wordsByTypoKey, key, word);
-    }
+    return this.pendingProperties.length;
   }
 
   findCandidates({ filters, filterLimit, totalLimit, position }: IndexLookup): Candidate<T>[] {
@@ -93,6 +98,12 @@ export class MemoryIndex<T extends PropertyDetails> {
       getPostingUnion(this.wordsByTypoKey, getTypoKeys(raw)),
     );
     return selectCorrections(tokens, similarWords);
+  }
+
+  private addVocabularyWord(word: string): void {
+    if (this.vocabulary.has(word)) return;
+    this.vocabulary.add(word);
+    for (const key of getTypoKeys(word)) addPosting(this.wordsByTypoKey, key, word);
   }
 
   private countPostings(terms: string[]): number {
