@@ -28,9 +28,11 @@ export function openDatabase(url: string, logger: Logger, config?: pg.PoolConfig
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     ...config,
   });
-  // Unheard, a dropped connection would end the process. The pool repeats what idle ones report.
+  // An unhandled `error` event would end the process. The pool re-emits those of idle connections.
   pool.on('connect', (connection) => {
-    connection.on('error', ({ message }) => logger.warn({ message }, 'Database connection lost'));
+    connection.on('error', ({ message }) => {
+      if (!pool.ending) logger.warn({ message }, 'Database connection lost');
+    });
   });
   pool.on('error', () => {});
 

@@ -34,13 +34,16 @@ function toApiError(error: unknown): ApiError {
 
 /** Logs 5xx errors, sets the status and Retry-After, and returns the error to show the client. */
 export function prepareErrorResponse(
-  { clock, logger }: ServerContext,
+  { clock, db, logger }: ServerContext,
   response: Response,
   error: unknown,
 ): ApiError {
   const apiError = toApiError(error);
   const { status, retryAt } = apiError;
-  if (status >= 500) logger.error({ error: serializeError(error) }, 'Request failed');
+  // At shutdown, a request whose client has disconnected can outlive the connection pool.
+  if (status >= 500 && !db.$client.ending) {
+    logger.error({ error: serializeError(error) }, 'Request failed');
+  }
   if (retryAt) {
     const seconds = Math.ceil((retryAt.getTime() - clock.now().getTime()) / 1000);
     response.set('Retry-After', String(Math.max(1, seconds)));
