@@ -25,6 +25,7 @@ const ORDINALS = new Map([
 ]);
 const MULTIPLIERS = new Map(Object.entries({ hundred: 100, thousand: 1000 }));
 const ROMAN_NUMERALS = new Map(enumerateWords('i ii iii iv v vi vii viii ix x xi xii', 1));
+const WORD_SEPARATOR = /[ ,-]+/;
 
 function buildAlternation(entries: Iterable<NumberEntry>): string {
   return `(?:${Array.from(entries, ([word]) => word).join('|')})\\b`;
@@ -71,7 +72,7 @@ export function parseNumeral(text: string): Numeral | undefined {
   const roman = ROMAN_NUMERALS.get(text);
   if (roman) return { digits: String(roman), kind: 'roman' };
 
-  const words = text.split(/[ ,-]+/);
+  const words = WORD_SEPARATOR.test(text) ? text.split(WORD_SEPARATOR) : [text];
   const isOrdinal = words.some((word) => ORDINALS.has(word));
   if (!isOrdinal && !words.some((word) => CARDINALS.has(word))) return undefined;
   return { digits: convertWordsToDigits(words), kind: isOrdinal ? 'ordinal' : 'cardinal' };

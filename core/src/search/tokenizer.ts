@@ -17,9 +17,25 @@ export interface Token {
 
 type Replacement = [pattern: RegExp, replacement: string];
 
-const NORMALIZATIONS: Replacement[] = [
-  // Combining accents, invisible formatting characters and apostrophes.
-  [/[\u0300-\u036f\ufe0f\p{Cf}'’‘`]/gu, ''],
+/** Returns a function that applies `replacements` in order. Their only flag must be `g`. */
+function createReplacer(replacements: Replacement[]): (text: string) => string {
+  // Most texts match no pattern, and one combined test is faster than a `replace` for each.
+  const anyPattern = new RegExp(replacements.map(([pattern]) => pattern.source).join('|'));
+  return (text) => {
+    if (!anyPattern.test(text)) return text;
+    return replacements.reduce(
+      (result, [pattern, replacement]) => result.replace(pattern, replacement),
+      text,
+    );
+  };
+}
+
+/** Combining accents, invisible formatting characters and apostrophes. */
+const IGNORED_CHARACTER = /[\u0300-\u036f\ufe0f\p{Cf}'’‘`]/gu;
+/** Once these are replaced, every non-ASCII character is part of a word. */
+const NON_ASCII_SYMBOL = /[^\p{ASCII}\p{L}\p{Mn}\p{Mc}\p{N}]/gu;
+
+const normalizeSpellings = createReplacer([
   [/ {2,}/g, ' '],
   // HTML tags and entities.
   [/<\/?[a-z]+ ?\/?>/g, ','],
@@ -42,27 +58,23 @@ const NORMALIZATIONS: Replacement[] = [
   [/\bunited states( of america)?\b/g, 'usa'],
   [/\b(mlk|m ?l king)\b/g, 'martin luther king'],
   [/\bjfk\b/g, 'john f kennedy'],
-  // Non-ASCII symbols and punctuation. After this, every non-ASCII character is part of a word.
-  [/[^\p{ASCII}\p{L}\p{Mn}\p{Mc}\p{N}]/gu, ','],
-];
+]);
 
-/** Characters that OCR confuses. Each replacement preserves the length of the text. */
-const OCR_CORRECTIONS: Replacement[] = [
+/** Replaces characters that OCR confuses. Each replacement preserves the length of the text. */
+const correctOcrErrors = createReplacer([
   [/(?<=\d[\do]*)o(?=[\do]*\b)/g, '0'],
   [/(?<=[a-z])0(?!\d)|\b0(?=[a-z]{2})/g, 'o'],
   [/(?<=[a-z])1(?=[a-z])(?!st\b)/g, 'i'],
-];
+]);
 
 const DIGITS = '\\d+(?:-\\d+)*(?:[a-z]{1,2}(?![a-z]))?';
 const TOKEN = new RegExp(`${SPOKEN_NUMBER}|${DIGITS}|[a-z\\d\\u0080-\\uffff]+`, 'g');
 const CLAUSE_SEPARATOR = /[^ .&+_-]| -|- /;
 const MAX_TOKEN_LENGTH = 40;
 
-function applyReplacements(text: string, replacements: Replacement[]): string {
-  return replacements.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text,
-  );
+function normalizeText(text: string): string {
+  const folded = text.normalize('NFKD').toLowerCase().replace(IGNORED_CHARACTER, '');
+  return normalizeSpellings(folded).replace(NON_ASCII_SYMBOL, ',');
 }
 
 function normalizeWord(word: string): string {
@@ -84,11 +96,11 @@ function isApartmentsSuffix(token: Token, previous: Token | undefined): boolean 
 
 /** Queries and property fields share this tokenizer, which makes their tokens comparable. */
 export function tokenizeText(text: string): Token[] {
-  const normalized = applyReplacements(text.normalize('NFKD').toLowerCase(), NORMALIZATIONS);
+  const normalized = normalizeText(text);
   // A number without a unit designator could also be a house number or part of a name.
   const units = findUnitMentions(normalized).filter((unit) => unit.isDesignated);
   // Applied after unit detection, because a label such as "A1B" looks like an OCR error.
-  const corrected = applyReplacements(normalized, OCR_CORRECTIONS);
+  const corrected = correctOcrErrors(normalized);
   const tokens: Token[] = [];
   let previousEnd = 0;
   for (const word of corrected.match(TOKEN) ?? []) {
