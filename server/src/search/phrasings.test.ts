@@ -17,6 +17,7 @@ const CATALOGUE = [
   [PRINCE_HALL, '1170 McAllister St', BAY],
   [OAK_RIDGE, '1200 N Lamar Blvd Apt 1', AUSTIN],
   ['Oak Ridge II', '1300 N Lamar Blvd', AUSTIN],
+  ['Barton Crossing Phase 3', '77 Manchaca Rd', AUSTIN],
   ['Park Place', '40 Vine St', AUSTIN],
   ['Bossen Park', '61 Slaughter Ln', SOUTH_AUSTIN],
   ['Nueces Flats', '18 Rainey St', AUSTIN],
@@ -75,6 +76,7 @@ describe.each([
     ['Prince Hall, use the village entrance', PRINCE_HALL],
     ['Prince Hall Apartment Homes', PRINCE_HALL],
     ['oak ridge 2', 'Oak Ridge II'],
+    ['crossing III', 'Barton Crossing Phase 3'],
     ['oak ridge apartments #1204', OAK_RIDGE],
     ['1200 lamar', OAK_RIDGE],
     ['1200 Lamar Boulevard North, Austin', OAK_RIDGE],
@@ -168,6 +170,14 @@ describe.each([
     const [first] = await search('n');
     expect(first.name).toBe('Nueces Flats');
   });
+
+  test.each(['j', 'jo', 'joh'])(
+    'the short prefix %j finds a name that starts with it',
+    async (text) => {
+      const [first] = await search(text);
+      expect(first.name).toBe('John P. Renna House');
+    },
+  );
 
   test('a house number on the same side of the street ranks above a closer one opposite', async () => {
     const [first] = await search('24 Rainey St, Austin');

@@ -29,6 +29,7 @@ export const MAX_NAME_TOKENS = 6;
 const MAX_CITY_TOKENS = 3;
 const MAX_STREET_NAME_TOKENS = 4;
 const MAX_HOUSE_NUMBERS = 8;
+const MAX_SHORT_PREFIX_LENGTH = 2;
 const ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 
 export function isSatisfiable(filter: TermFilter): boolean {
@@ -75,6 +76,8 @@ export function buildAllKeywordsFilter(
     const compounds = bigrams
       .filter((bigram) => !bigram.every(({ numeralKind }) => numeralKind))
       .flatMap((bigram) => getKeyVariants(bigram));
+    // The "2" of "II" is a prefix of many house numbers, so it is looked up only in a compound.
+    if (keyword.numeralKind === 'roman' && index > 0) return [keyword.raw, ...compounds];
     return [...getKeyVariants([keyword], corrections), ...compounds];
   });
 }
@@ -96,11 +99,16 @@ export function buildNamePrefixFilter(
     : [prefixTerms];
 }
 
-/** Splits a one-letter query by second letter, because its own posting list is slow to read. */
-export function buildInitialLetterFilters(keywords: QueryToken[]): TermFilter[] {
-  const key = joinTokens(keywords, 'raw');
-  if (key.length !== 1) return [];
-  return Array.from(ALPHABET, (letter) => [[toNamePrefixTerm(key + letter)]]);
+/** Returns "coa" to "coz" for "co", and "saa" to "saz" followed by "sa" to "sz" for "s". */
+function extendShortPrefix(prefix: string): string[] {
+  if (prefix.length > MAX_SHORT_PREFIX_LENGTH) return [];
+  return [...extendShortPrefix(`${prefix}a`), ...Array.from(ALPHABET, (letter) => prefix + letter)];
+}
+
+/** Splits a short name prefix into longer ones, because its own posting list is slow to read. */
+export function buildShortPrefixFilters(keywords: QueryToken[]): TermFilter[] {
+  const prefixes = extendShortPrefix(joinTokens(keywords, 'raw'));
+  return prefixes.map((prefix) => [[toNamePrefixTerm(prefix)]]);
 }
 
 /** Requires a complete name that equals an n-gram of `minLength` to `maxLength` keywords. */

@@ -3,12 +3,12 @@ import {
   buildAddressFilter,
   buildAllKeywordsFilter,
   buildEmbeddedNameFilter,
-  buildInitialLetterFilters,
   buildLocalityFilter,
   buildNameAndLocalityFilter,
   buildNameFilter,
   buildNamePrefixFilter,
   buildNearbyAddressFilter,
+  buildShortPrefixFilters,
   buildStreetFilter,
   getHouseNumberTokens,
   getKeyVariants,
@@ -67,6 +67,7 @@ function applyScopes(filters: TermFilter[], scopes: TermFilter[]): TermFilter[] 
 function buildAddressFilters({ query, position }: StageInput): TermFilter[] {
   const { keywords, addressIndex } = query;
   const address = buildAddressFilter(keywords);
+  if (!isSatisfiable(address)) return [];
   const filters = [address, buildNearbyAddressFilter(keywords)];
   const locality = buildLocalityFilter(keywords);
   // With no street type and no locality, "1200 oak" may be a prefix of another street.
@@ -85,7 +86,7 @@ function buildExactFilters({ query, position }: StageInput): TermFilter[] {
   const filters = [
     name,
     [houseNumbers.map(toHouseNumberTerm), ...allKeywords],
-    ...(position ? [] : buildInitialLetterFilters(keywords)),
+    ...(position ? [] : buildShortPrefixFilters(keywords)),
     buildNamePrefixFilter(keywords),
     allKeywords,
   ];
