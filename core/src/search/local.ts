@@ -6,7 +6,7 @@ import type { Position } from '../api/fields';
 import type { PropertyDetails } from '../api/properties';
 
 /** Bounds the ranking cost of one keystroke. */
-const CANDIDATE_LIMIT = 100;
+const RESULT_LIMIT = 100;
 
 /**
  * Returns a function that searches `properties` in memory, with the server's retrieval stages and
@@ -19,7 +19,7 @@ export function createLocalSearch<T extends PropertyDetails>(
   return (text, position) => {
     if (!text.trim()) return rankByDistance(properties, position);
     index.indexPendingProperties();
-    const search = new StagedSearch<T>(text, position, CANDIDATE_LIMIT);
+    const search = new StagedSearch<T>(text, position, RESULT_LIMIT);
     const seenProperties = new Set<T>();
     let corrections: Corrections | undefined;
     for (const stage of search.iterateStages()) {

@@ -114,9 +114,9 @@ export function rankCandidates<T extends Rankable>(candidates: ScoredCandidate<T
   const matches = partitionMatches(candidates);
   return (['full', 'close'] as const).flatMap((match) =>
     matches[match].map((candidate) => ({
-      ...candidate.property,
       match,
       distanceMeters: candidate.distanceMeters,
+      ...candidate.property,
     })),
   );
 }

@@ -1,18 +1,12 @@
 import type { PropertyMap } from '@whichdoor/core/api/maps';
 import type { Property, PropertySummary } from '@whichdoor/core/api/properties';
-import { EMPTY_TALLY, questionAveragesOf, ratingOf, type Tally } from '@whichdoor/core/score';
+import { EMPTY_TALLY, questionAveragesOf, ratingOf } from '@whichdoor/core/score';
 
-import type { properties } from '../db/schema/properties';
-import { toMapImage, type MapImageRow } from '../maps/present';
-
-export interface PropertyRow {
-  property: typeof properties.$inferSelect;
-  currentMap: MapImageRow | null;
-  tally: Tally | null;
-}
+import type { PropertyRow } from './rows';
+import { toMapImage } from '../maps/present';
 
 export function toSummary(row: PropertyRow): PropertySummary {
-  const { id, name, street, city, region, postalCode, lat, lng, placeId, status } = row.property;
+  const { id, name, street, city, region, postalCode, lat, lng, placeId, status } = row;
   const currentMap = row.currentMap && toMapImage(row.currentMap);
   return {
     id,
@@ -25,10 +19,10 @@ export function toSummary(row: PropertyRow): PropertySummary {
     lng,
     placeId,
     status,
-    ...ratingOf(row.tally ?? EMPTY_TALLY, row.property.moderatorFeatures),
-    createdAt: row.property.createdAt.toISOString(),
-    updatedAt: row.property.updatedAt.toISOString(),
-    hasMap: currentMap !== null,
+    ...ratingOf(row.tally ?? EMPTY_TALLY, row.moderatorFeatures),
+    createdAt: row.createdAt.toISOString(),
+    updatedAt: row.updatedAt.toISOString(),
+    hasMap: row.hasMap,
     thumbUrl: currentMap?.urls.thumb ?? null,
     currentMap,
   };
@@ -42,7 +36,7 @@ export function toProperty(
   return {
     ...toSummary(row),
     maps,
-    moderatorFeatures: row.property.moderatorFeatures,
+    moderatorFeatures: row.moderatorFeatures,
     questionAverages: questionAveragesOf(row.tally ?? EMPTY_TALLY),
     nextSurveyAt: nextSurveyAt?.toISOString() ?? null,
   };

@@ -2,48 +2,24 @@ import type { User } from '@whichdoor/core/api/auth';
 import { isVisibleTo, type Property, type PropertySummary } from '@whichdoor/core/api/properties';
 import { refusal } from '@whichdoor/core/api/refusals';
 import { nextSurveyTime } from '@whichdoor/core/survey-windows';
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { CatalogueContext } from '../context';
-import { toProperty, toSummary, type PropertyRow } from './present';
+import { toProperty, toSummary } from './present';
+import { preparePropertyRowQuery, refreshStaleTallies, type PropertyRow } from './rows';
 import type { Database } from '../db/database';
 import { preparedOnce } from '../db/prepared';
-import { properties, propertyMaps } from '../db/schema/properties';
-import { surveyTallies } from '../db/schema/surveys';
+import { properties } from '../db/schema/properties';
 import { selectMaps } from '../maps/queries';
 import { selectLastSurveyTimes } from '../surveys/queries';
-import { recountSurveys } from '../surveys/tallies';
 
-const rowsQuery = preparedOnce((db) => {
-  const { id, width, height, addedAt } = propertyMaps;
-  return db
-    .select({
-      property: properties,
-      currentMap: { id, width, height, addedAt },
-      tally: surveyTallies,
-    })
-    .from(properties)
-    .leftJoin(propertyMaps, and(eq(propertyMaps.propertyId, properties.id), propertyMaps.isCurrent))
-    .leftJoin(surveyTallies, eq(surveyTallies.propertyId, properties.id))
-    .where(sql`${properties.id} = any(${sql.placeholder('ids')})`)
-    .prepare('property_rows');
-});
+const getRowsByIdQuery = preparedOnce((db) =>
+  // The subquery hides the array's length from the planner, which lets it reuse one plan.
+  preparePropertyRowQuery(db, 'property_rows', sql`(select ${sql.placeholder('ids')}::uuid[])`),
+);
 
-/** Every read of a property passes here, so surveys age out everywhere at the same instant. */
-async function selectRows({ db, clock }: CatalogueContext, ids: string[]): Promise<PropertyRow[]> {
-  const now = clock.now();
-  let rows = await rowsQuery(db).execute({ ids });
-
-  const agedIds = rows
-    .filter(({ tally }) => tally?.agesAt && tally.agesAt <= now)
-    .map(({ property }) => property.id);
-  if (agedIds.length > 0) {
-    await db.transaction((transaction) => recountSurveys(transaction, agedIds, now));
-    rows = await rowsQuery(db).execute({ ids });
-  }
-
-  const rowsById = new Map(rows.map((row) => [row.property.id, row]));
-  return ids.flatMap((id) => rowsById.get(id) ?? []);
+async function selectRows(context: CatalogueContext, ids: string[]): Promise<PropertyRow[]> {
+  return refreshStaleTallies(context, await getRowsByIdQuery(context.db).execute({ ids }));
 }
 
 /** In the order of `ids`, hidden ones included. */
@@ -67,11 +43,10 @@ export async function loadProperties(
     selectLastSurveyTimes(context.db, viewer.id, ids),
   ]);
   return rows
-    .filter(({ property }) => isVisibleTo(viewer, property))
+    .filter((row) => isVisibleTo(viewer, row))
     .map((row) => {
-      const { id } = row.property;
-      const nextSurveyAt = nextSurveyTime(lastSurveyTimes.get(id), context.clock.now());
-      return toProperty(row, maps.get(id) ?? [], nextSurveyAt);
+      const nextSurveyAt = nextSurveyTime(lastSurveyTimes.get(row.id), context.clock.now());
+      return toProperty(row, maps.get(row.id) ?? [], nextSurveyAt);
     });
 }
 

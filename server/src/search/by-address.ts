@@ -4,7 +4,6 @@ import { parseQuery, type Query } from '@whichdoor/core/search/query';
 import { buildAddressFilter, isSatisfiable } from '@whichdoor/core/search/retrieval/filters';
 import { eq, sql } from 'drizzle-orm';
 
-import { CANDIDATE_COLUMNS } from './candidates';
 import { toTsquery } from './text-search';
 import type { Database } from '../db/database';
 import { properties } from '../db/schema/properties';
@@ -40,7 +39,7 @@ export async function findOnlyPropertyAt(
       with ordinality as filters (filter, ordinal)
   ) as matches`;
   const rows = await db
-    .select({ queryIndex: sql`matches.ordinal - 1`.mapWith(Number), property: CANDIDATE_COLUMNS })
+    .select({ queryIndex: sql`matches.ordinal - 1`.mapWith(Number), property: properties })
     .from(matches)
     .innerJoin(properties, eq(properties.id, sql`matches.id`));
 

@@ -9,6 +9,7 @@ import { surveys, surveyTallies } from '../db/schema/surveys';
 import { replaceRow } from '../db/upsert';
 
 type Survey = typeof surveys.$inferSelect;
+type TallyRow = typeof surveyTallies.$inferSelect;
 
 const ANSWER_TOTALS = QUESTIONS.map(
   (_question, index) => sql`coalesce(sum(${surveys.answers}[${index + 1}]), 0)`,
@@ -33,7 +34,7 @@ export async function recountSurveys(
   transaction: Database,
   propertyIds: string[],
   now: Date,
-): Promise<void> {
+): Promise<TallyRow[]> {
   await holdTallies(transaction, propertyIds);
   const tallies = transaction
     .select({
@@ -50,10 +51,11 @@ export async function recountSurveys(
     )
     .where(inArray(properties.id, propertyIds))
     .groupBy(properties.id);
-  await transaction
+  return transaction
     .insert(surveyTallies)
     .select(tallies)
-    .onConflictDoUpdate({ target: surveyTallies.propertyId, set: replaceRow(surveyTallies) });
+    .onConflictDoUpdate({ target: surveyTallies.propertyId, set: replaceRow(surveyTallies) })
+    .returning();
 }
 
 function applySurvey(tally: Tally, { answers, featuresSeen }: Survey, sign: 1 | -1): Tally {

@@ -25,20 +25,21 @@ export interface IndexLookup {
   position: Position | undefined;
 }
 
-/** Filters are alternative interpretations of the query, so one must not fill the total. */
-const MAX_FILTER_SHARE = 0.7;
+/** Filters are alternative interpretations of the query, so the total exceeds one filter's limit. */
+const TOTAL_LIMIT_FACTOR = 1.4;
 
 /** The state of one search. It does no I/O, so the server and the phone each supply an index. */
 export class StagedSearch<T extends Rankable> {
   readonly query: Query;
   private readonly position: Position | undefined;
-  private readonly candidateLimit: number;
+  private readonly resultLimit: number;
   private readonly candidates: ScoredCandidate<T>[] = [];
 
-  constructor(text: string, position: Position | undefined, candidateLimit: number) {
+  /** `resultLimit` is how many results the caller needs. The search can return more. */
+  constructor(text: string, position: Position | undefined, resultLimit: number) {
     this.query = parseQuery(text);
     this.position = position;
-    this.candidateLimit = candidateLimit;
+    this.resultLimit = resultLimit;
   }
 
   /** Yields stages until the candidates added after one of them are conclusive. */
@@ -51,13 +52,13 @@ export class StagedSearch<T extends Rankable> {
   }
 
   buildLookup(stage: Stage, corrections: Corrections = NO_CORRECTIONS): IndexLookup {
-    const { query, position, candidateLimit } = this;
-    // With no typos and no distances, filters are in ranking order, so the first may fill the total.
-    const filterShare = stage.isFuzzy || position ? MAX_FILTER_SHARE : 1;
+    const { query, position, resultLimit } = this;
+    // With no typos and no distances, a later filter's candidates rank below an earlier one's.
+    const isInRankingOrder = !stage.isFuzzy && !position;
     return {
       filters: stage.buildFilters({ query, position, corrections }),
-      filterLimit: Math.ceil(candidateLimit * filterShare),
-      totalLimit: candidateLimit,
+      filterLimit: resultLimit,
+      totalLimit: isInRankingOrder ? resultLimit : Math.ceil(resultLimit * TOTAL_LIMIT_FACTOR),
       position,
     };
   }
