@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
 import { LONG_FORMS } from './lexicon';
 import { createLocalSearch } from './local';
@@ -88,8 +88,31 @@ test('an empty query without a position keeps the input order', () => {
 
 test('a search finds a property that a partly built index has not reached', () => {
   const properties = [{ ...OAK_RIDGE, name: 'Heron Point' }, OAK_RIDGE];
-  const index = new MemoryIndex(properties);
-  expect(index.indexPendingProperties(1)).toBe(1);
+  const index = new MemoryIndex();
+  expect(index.syncProperties(properties, 1)).toBe(1);
 
   expect(createLocalSearch(properties, index)('oak ridge')).toMatchObject([OAK_RIDGE]);
+});
+
+describe('a reused index, after one property is renamed', () => {
+  const renamedProperties = [{ ...OAK_RIDGE, name: 'Zinnia Court' }, OAK_RIDGE];
+  let index;
+
+  beforeEach(() => {
+    index = new MemoryIndex();
+    index.syncProperties([{ ...OAK_RIDGE, name: 'Heron Point' }, OAK_RIDGE]);
+  });
+
+  test('has only that property left to index', () => {
+    expect(index.syncProperties(renamedProperties, 0)).toBe(1);
+  });
+
+  test.each([
+    ['zinnia', ['Zinnia Court']],
+    ['heron', []],
+    ['40 elm st', ['Oak Ridge', 'Zinnia Court']],
+  ])('matches %j to %j', (text, expectedNames) => {
+    const results = createLocalSearch(renamedProperties, index)(text);
+    expect(results.map(({ name }) => name)).toEqual(expectedNames);
+  });
 });

@@ -10,15 +10,15 @@ const RESULT_LIMIT = 100;
 
 /**
  * Returns a function that searches `properties` in memory, with the server's retrieval stages and
- * ranking. The first non-empty query completes `index`, which a caller can build in advance.
+ * ranking. A non-empty query first updates `index`, which a caller can fill in advance or reuse.
  */
 export function createLocalSearch<T extends PropertyDetails>(
   properties: T[],
-  index = new MemoryIndex(properties),
+  index = new MemoryIndex<T>(),
 ): (text: string, position?: Position) => Ranked<T>[] {
   return (text, position) => {
     if (!text.trim()) return rankByDistance(properties, position);
-    index.indexPendingProperties();
+    index.syncProperties(properties);
     const search = new StagedSearch<T>(text, position, RESULT_LIMIT);
     const seenProperties = new Set<T>();
     let corrections: Corrections | undefined;

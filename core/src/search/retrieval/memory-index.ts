@@ -10,7 +10,7 @@ import { getIndexTerms, getVocabularyWords } from './terms';
 import type { Position } from '../../api/fields';
 import type { PropertyDetails } from '../../api/properties';
 import { distanceMeters } from '../../geo';
-import { createDocument, type SearchDocument } from '../document';
+import { createDocument } from '../document';
 import type { Query } from '../query';
 import type { Candidate } from '../rank';
 
@@ -18,27 +18,16 @@ interface Entry<T> extends Candidate<T> {
   terms: Set<string>;
 }
 
-interface Analysis {
-  document: SearchDocument;
-  terms: Set<string>;
-}
-
-/** The app rebuilds the index whenever one saved property changes, so the rest are memoized. */
-const analysesByProperty = new WeakMap<PropertyDetails, Analysis>();
-
-function analyzeProperty(property: PropertyDetails): Analysis {
-  const memoized = analysesByProperty.get(property);
-  if (memoized) return memoized;
-  const document = createDocument(property);
-  const analysis = { document, terms: getIndexTerms(document, property) };
-  analysesByProperty.set(property, analysis);
-  return analysis;
-}
-
 function addPosting<Value>(postings: Map<string, Value[]>, key: string, value: Value): void {
   const values = postings.get(key);
   if (values) values.push(value);
   else postings.set(key, [value]);
+}
+
+function removePosting<Value>(postings: Map<string, Value[]>, key: string, value: Value): void {
+  const remainingValues = postings.get(key)?.filter((other) => other !== value) ?? [];
+  if (remainingValues.length > 0) postings.set(key, remainingValues);
+  else postings.delete(key);
 }
 
 function getPostingUnion<Value>(postings: Map<string, Value[]>, keys: string[]): Value[] {
@@ -61,21 +50,23 @@ export class MemoryIndex<T extends PropertyDetails> {
   private readonly entriesByTerm = new Map<string, Entry<T>[]>();
   private readonly wordsByTypoKey = new Map<string, string[]>();
   private readonly vocabulary = new Set<string>();
-  private readonly pendingProperties: T[];
+  private readonly entriesByProperty = new Map<T, Entry<T>>();
+  private properties: T[] = [];
+  private pendingProperties: T[] = [];
 
-  /** `properties` are not searchable until `indexPendingProperties` has processed them. */
-  constructor(properties: T[]) {
-    this.pendingProperties = [...properties];
-  }
-
-  /** Indexes up to `maxCount` more properties, and returns how many remain. */
-  indexPendingProperties(maxCount = Infinity): number {
-    for (const property of this.pendingProperties.splice(0, maxCount)) {
-      const { document, terms } = analyzeProperty(property);
-      const entry = { property, document, terms };
-      for (const term of terms) addPosting(this.entriesByTerm, term, entry);
-      for (const word of getVocabularyWords(document)) this.addVocabularyWord(word);
+  /**
+   * Makes the index match `properties`, which are compared by identity. One call adds at most
+   * `maxAddedCount` of them, and returns how many are still missing.
+   */
+  syncProperties(properties: T[], maxAddedCount = Infinity): number {
+    if (properties !== this.properties) {
+      this.properties = properties;
+      this.removeEntriesExcept(new Set(properties));
+      this.pendingProperties = properties.filter(
+        (property) => !this.entriesByProperty.has(property),
+      );
     }
+    for (const property of this.pendingProperties.splice(0, maxAddedCount)) this.addEntry(property);
     return this.pendingProperties.length;
   }
 
@@ -98,6 +89,22 @@ export class MemoryIndex<T extends PropertyDetails> {
       getPostingUnion(this.wordsByTypoKey, getTypoKeys(raw)),
     );
     return selectCorrections(tokens, similarWords);
+  }
+
+  private addEntry(property: T): void {
+    const document = createDocument(property);
+    const entry = { property, document, terms: getIndexTerms(document, property) };
+    this.entriesByProperty.set(property, entry);
+    for (const term of entry.terms) addPosting(this.entriesByTerm, term, entry);
+    for (const word of getVocabularyWords(document)) this.addVocabularyWord(word);
+  }
+
+  private removeEntriesExcept(retainedProperties: Set<T>): void {
+    for (const [property, entry] of this.entriesByProperty) {
+      if (retainedProperties.has(property)) continue;
+      this.entriesByProperty.delete(property);
+      for (const term of entry.terms) removePosting(this.entriesByTerm, term, entry);
+    }
   }
 
   private addVocabularyWord(word: string): void {
