@@ -116,7 +116,7 @@ function matchCompoundBuilding(
 
 /** Returns the `pins` that match the query `text`, or null if none does. */
 export function findUnit(pins: Pin[], text: string): UnitMatch | null {
-  if (text.length > SEARCH_MAX_CHARACTERS) return null;
+  if (pins.length === 0 || text === '' || text.length > SEARCH_MAX_CHARACTERS) return null;
   const { building, unit, ambiguousName } = parseQuery(text);
   const parsedPins = pins.map(parsePin);
 
@@ -144,6 +144,7 @@ export function findUnit(pins: Pin[], text: string): UnitMatch | null {
 
 /** Formats a query for `findUnit`. Returns an empty string if both names are empty. */
 export function toUnitQuery({ unit = '', building = '' }: UnitNames): string {
+  if (!unit && !building) return '';
   const parsedUnit = parseQuery(unit);
   const buildingName = normalizeName(building) || parsedUnit.building;
   const unitName = parsedUnit.unit || parsedUnit.ambiguousName;
