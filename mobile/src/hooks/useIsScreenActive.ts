@@ -1,4 +1,4 @@
-import { useIsFocused } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { subscribeToAppState } from '@/lib/app-state';
@@ -13,9 +13,23 @@ export function useIsScreenActive(): boolean {
 
 /** Calls `callback` each time the screen gains focus or the app returns to the foreground. */
 export function useOnScreenActive(callback: () => unknown): void {
-  const isActive = useIsScreenActive();
+  // Listeners are used instead of `useIsScreenActive`, which re-renders the screen on every blur.
+  const navigation = useNavigation();
   const runCallback = useEffectEvent(callback);
+
   useEffect(() => {
-    if (isActive) runCallback();
-  }, [isActive]);
+    function runIfFocused(): void {
+      if (navigation.isFocused()) runCallback();
+    }
+
+    runIfFocused();
+    const unsubscribeFromFocus = navigation.addListener('focus', runIfFocused);
+    const unsubscribeFromAppState = subscribeToAppState((isForeground) => {
+      if (isForeground) runIfFocused();
+    });
+    return () => {
+      unsubscribeFromFocus();
+      unsubscribeFromAppState();
+    };
+  }, [navigation]);
 }
