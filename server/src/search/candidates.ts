@@ -21,7 +21,7 @@ const DISTANCE = sql`spot <-> ${sql.placeholder('point')}::point`;
 
 const queriesByName = new Map<string, (db: Database) => PropertyRowQuery>();
 
-/** Returns the prepared statement `statementName`, which reads the ids that `buildIdQuery` selects. */
+/** Returns a prepared statement for the properties whose ids `buildIdQuery` selects. */
 function getCandidateQuery(
   db: Database,
   statementName: string,
