@@ -5,6 +5,11 @@ import { getCenter, getStableBox } from './support/geometry';
 import { getMapImage, getMapResolution } from './support/inspection';
 import { addUploads, approveUpload, fetchProperty, hideProperty } from './support/server-setup';
 
+/** Waits until a two-page pager has replaced the static page, which adds a third thumbnail. */
+function waitForPager(phone) {
+  return expect(phone.page.locator('div[data-testid="map-thumb"]')).toHaveCount(2);
+}
+
 test('Detail renders from the search result before its request completes', async ({ openApp }) => {
   const phone = await openApp();
   await phone.disableLongTimers();
@@ -62,6 +67,35 @@ test('a swipe shows the older map with its date', async ({ openApp }) => {
 
   await expect(phone.getText(/^2 \/ 2 · Older, \w{3} \d{4}$/)).toBeVisible();
   await expect(phone.getButton('Navigate')).toBeVisible();
+});
+
+test('the older map of a search result can be swiped to', async ({ openApp }) => {
+  const phone = await openApp({ email: NEW_USER_EMAIL });
+  await openSearchResult(phone, 'oak ridge', 'Oak Ridge Apartments');
+  await waitForPager(phone);
+
+  await swipeLeft(phone, getMapImage(phone));
+
+  await expect(phone.getText(/^2 \/ 2 · Older/)).toBeVisible();
+});
+
+test('the map does not flicker when the pager replaces the static page', async ({ openApp }) => {
+  const phone = await openApp({ email: NEW_USER_EMAIL });
+  await phone.disableLongTimers();
+  const releaseRequests = await phone.network.holdRequests(/^GET \/properties\//);
+  await openSearchResult(phone, 'oak ridge', 'Oak Ridge Apartments');
+  await expect.poll(() => getMapResolution(phone)).toBe(900);
+  const staticPage = await getMapImage(phone).elementHandle();
+  const loadedCountAtRemoval = phone.page.waitForFunction((element) => {
+    if (element.isConnected) return null;
+    const previews = [...document.querySelectorAll('[data-testid="map-preview"] img')];
+    return { count: previews.filter((image) => image.complete).length };
+  }, staticPage);
+
+  await releaseRequests();
+
+  const { count } = await (await loadedCountAtRemoval).jsonValue();
+  expect(count).toBeGreaterThan(0);
 });
 
 test('a newly published map replaces the stored one on screen', async ({ openApp, server }) => {

@@ -19,26 +19,39 @@ async function saveRecent(
   await evictUnusedData(localData);
 }
 
-/**
- * Stores `property` as recently opened. Its full-size map is downloaded only after the returned
- * callback reports that the preview has loaded, so the two do not compete for bandwidth.
- */
-export function useRecordRecent(property: Property, isPlaceholder: boolean): () => void {
+interface RecordRecentOptions {
+  isPlaceholder: boolean;
+  /** A new recent is written once this is true, or when the screen closes. */
+  isMapSettled: boolean;
+  /** The full-size map is downloaded after the preview, so the two do not compete for bandwidth. */
+  isPreviewLoaded: boolean;
+}
+
+/** Stores `property` as recently opened, with its current map. */
+export function useRecordRecent(
+  property: Property,
+  { isPlaceholder, isMapSettled, isPreviewLoaded }: RecordRecentOptions,
+): void {
   const account = useAccount();
-  const [isPreviewLoaded, setIsPreviewLoaded] = useState(false);
   const isStorable = !isPlaceholder && property.status === 'active';
+  // A stored property is not deferred: a write on close would restore it after a 404 deleted it.
+  const [isNew] = useState(() => !account.localData.properties.get(property.id));
+  const isDeferred = isNew && !isMapSettled;
   const { currentMap } = property;
 
-  const saveProperty = useEffectEvent(() => saveRecent(account, property));
+  const saveProperty = useEffectEvent(() => saveRecent(account, property).catch(showErrorToast));
   useEffect(() => {
-    if (isStorable) saveProperty().catch(showErrorToast);
-  }, [isStorable]);
+    if (isStorable && !isDeferred) void saveProperty();
+  }, [isStorable, isDeferred]);
+
+  const flushDeferredWrite = useEffectEvent(() => {
+    if (isStorable && isDeferred) void saveProperty();
+  });
+  useEffect(() => () => flushDeferredWrite(), []);
 
   useEffect(() => {
     if (isStorable && isPreviewLoaded && currentMap) {
       account.mapDownloader.prioritizeMap(currentMap);
     }
   }, [account, isStorable, isPreviewLoaded, currentMap]);
-
-  return () => setIsPreviewLoaded(true);
 }

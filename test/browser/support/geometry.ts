@@ -1,6 +1,6 @@
 const STABLE_FRAME_COUNT = 6;
 
-/** Runs in the page. */
+/** Runs in the page. Returns null if `element` is removed meanwhile. */
 async function measureWhenStable(element, requiredFrameCount) {
   let previousBox;
   let stableFrameCount = 0;
@@ -10,12 +10,13 @@ async function measureWhenStable(element, requiredFrameCount) {
     stableFrameCount = box === previousBox ? stableFrameCount + 1 : 0;
     previousBox = box;
   }
-  return JSON.parse(previousBox);
+  return element.isConnected ? JSON.parse(previousBox) : null;
 }
 
 /** Returns the DOMRect of `locator` after its animations have ended. */
-export function getStableBox(locator) {
-  return locator.evaluate(measureWhenStable, STABLE_FRAME_COUNT);
+export async function getStableBox(locator) {
+  const box = await locator.evaluate(measureWhenStable, STABLE_FRAME_COUNT);
+  return box ?? getStableBox(locator);
 }
 
 /** Converts `relativePoint` (0 to 1 on both axes of `box`) to viewport coordinates. */

@@ -50,7 +50,7 @@ interface MapPagerProps {
   renderMap: (map: PropertyMap, isActive: boolean) => ReactNode;
 }
 
-export function MapPager({
+function MapCarousel({
   maps,
   activeMap,
   size,
@@ -79,7 +79,7 @@ export function MapPager({
       snapMomentum={SNAP_MOMENTUM_SECONDS}
       overscrollEnabled={false}
       renderWindowSize={3}
-      scrollEnabled={isPagingEnabled && maps.length > 1}
+      scrollEnabled={isPagingEnabled}
       onConfigurePanGesture={configurePanGesture}
       onSnapToItem={activeMap.selectIndex}
       renderItem={({ item, index }) => (
@@ -89,4 +89,15 @@ export function MapPager({
       )}
     />
   );
+}
+
+export function MapPager(props: MapPagerProps): ReactNode {
+  const { maps, size, renderMap } = props;
+  // The carousel is slow to mount, and most properties have one map.
+  if (maps.length > 1) return <MapCarousel {...props} />;
+  return maps.map((map) => (
+    <View key={map.id} style={size}>
+      {renderMap(map, true)}
+    </View>
+  ));
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useAccount } from '@/hooks/useAccount';
 import { useRecord } from '@/hooks/useLocalData';
+import { useIsPrefetchingPreview } from '@/lib/api/map-previews';
 import { getMapFileName } from '@/lib/offline/map-files';
 import { showErrorToast } from '@/store/toast';
 
@@ -31,8 +32,11 @@ export function ProgressiveMapImage({
   const thumbFile = useRecord(localData.mapFiles, getMapFileName(map, 'thumb'));
   const fullFile = useRecord(localData.mapFiles, getMapFileName(map, 'full'));
   const isDownloading = useRecord(mapDownloader, map.id) !== undefined;
+  const isPrefetchingPreview = useIsPrefetchingPreview(map);
   const [isPreviewLoaded, setIsPreviewLoaded] = useState(false);
 
+  // Android's image loader would not share an in-flight prefetch, and download the file again.
+  const needsPreview = !fullFile && !isPrefetchingPreview;
   // `full` is requested after `preview`, so the two do not compete for bandwidth.
   const needsRemoteFull = isFullSize && isPreviewLoaded && !isDownloading;
   const layerProps = { contentFit: 'fill', allowDownscaling: !isFullSize } as const;
@@ -67,7 +71,7 @@ export function ProgressiveMapImage({
         localUri={thumbFile?.uri}
         contentFit="fill"
       />
-      {(!fullFile || isPreviewLoaded) && (
+      {(needsPreview || isPreviewLoaded) && (
         <ApiImage
           testID="map-preview"
           path={map.urls.preview}

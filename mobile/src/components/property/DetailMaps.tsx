@@ -2,16 +2,14 @@ import type { Pin, PropertyMap } from '@whichdoor/core/api/maps';
 import type { Property } from '@whichdoor/core/api/properties';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { MapPager, type ActiveMap } from '@/components/map/MapPager';
 import { MapPlaceholder } from '@/components/map/MapPlaceholder';
-import { ProgressiveMapImage } from '@/components/map/ProgressiveMapImage';
-import { StaticPins } from '@/components/map/StaticPins';
-import { clampValue, fitSize, type Size } from '@/lib/map/geometry';
+import { clampValue, type Size } from '@/lib/map/geometry';
 
-const MAX_TAP_DISTANCE = 10;
+import { DetailMapPage } from './DetailMapPage';
+
 const MIN_PAGE_HEIGHT = 200;
 const MAX_SCREEN_HEIGHT_FRACTION = 0.45;
 
@@ -20,75 +18,70 @@ interface DetailMapsProps {
   activeMap: ActiveMap;
   /** Pins of the active map. */
   markedPins: Pin[];
+  canMountPager: boolean;
   onLoad: () => void;
   onPress: () => void;
 }
 
-interface MapPageProps extends Omit<DetailMapsProps, 'activeMap'> {
-  map: PropertyMap;
-  pageSize: Size;
+function usePageSize(newestMap: PropertyMap | undefined): Size {
+  const { width, height } = useSafeAreaFrame();
+  const naturalHeight = newestMap ? (width * newestMap.height) / newestMap.width : 0;
+  const maxHeight = height * MAX_SCREEN_HEIGHT_FRACTION;
+  return { width, height: clampValue(naturalHeight, [MIN_PAGE_HEIGHT, maxHeight]) };
 }
 
-function MapPage({
-  property,
-  map,
-  pageSize,
+/**
+ * A single map is a static page. A search result has only the current map, so older ones can arrive
+ * later. The static page then stays until the pager has loaded the same image, to avoid a flicker.
+ */
+export function DetailMaps({
+  activeMap,
   markedPins,
-  onLoad,
-  onPress,
-}: MapPageProps): ReactNode {
-  const [hasError, setHasError] = useState(false);
-  // A Pressable would also fire after a swipe, because the page moves with the pointer.
-  const tap = Gesture.Tap().maxDistance(MAX_TAP_DISTANCE).runOnJS(true).onStart(onPress);
-
-  return (
-    <View className="flex-1 items-center justify-center">
-      <GestureDetector gesture={tap} touchAction="pan-y">
-        <View collapsable={false} style={fitSize(map, pageSize)}>
-          <ProgressiveMapImage
-            map={map}
-            propertyName={property.name}
-            onLoad={onLoad}
-            onErrorChange={setHasError}
-          />
-          <StaticPins pins={markedPins} />
-        </View>
-      </GestureDetector>
-      {hasError && <MapPlaceholder property={property} reason="loadError" />}
-    </View>
-  );
-}
-
-export function DetailMaps({ activeMap, markedPins, ...pageProps }: DetailMapsProps): ReactNode {
+  canMountPager,
+  ...pageProps
+}: DetailMapsProps): ReactNode {
   const { maps } = pageProps.property;
-  const screen = useSafeAreaFrame();
-  const naturalHeight = maps[0] ? (screen.width * maps[0].height) / maps[0].width : 0;
-  const height = clampValue(naturalHeight, [
-    MIN_PAGE_HEIGHT,
-    screen.height * MAX_SCREEN_HEIGHT_FRACTION,
-  ]);
-  const pageSize = { width: screen.width, height };
+  const hasSeveralMaps = maps.length > 1;
+  const pageSize = usePageSize(maps[0]);
+  const [isStatic, setIsStatic] = useState(!hasSeveralMaps);
+  const hasPager = !isStatic || (hasSeveralMaps && canMountPager);
+
+  function renderPagerPage(map: PropertyMap, isActive: boolean): ReactNode {
+    return (
+      <DetailMapPage
+        {...pageProps}
+        map={map}
+        pageSize={pageSize}
+        markedPins={isActive ? markedPins : []}
+        onLoadEnd={isActive ? () => setIsStatic(false) : undefined}
+      />
+    );
+  }
 
   return (
     <View className="bg-panel pb-5">
-      <View style={{ height }}>
-        {activeMap.map ? (
-          <MapPager
-            maps={maps}
-            activeMap={activeMap}
-            size={pageSize}
-            renderMap={(map, isActive) => (
-              <MapPage
-                {...pageProps}
-                map={map}
-                pageSize={pageSize}
-                markedPins={isActive ? markedPins : []}
-              />
-            )}
-          />
-        ) : (
-          <MapPlaceholder property={pageProps.property} reason="noMap" />
+      <View style={{ height: pageSize.height }}>
+        {isStatic && activeMap.map && (
+          <View key={activeMap.map.id} className="absolute inset-0">
+            <DetailMapPage
+              {...pageProps}
+              map={activeMap.map}
+              pageSize={pageSize}
+              markedPins={markedPins}
+            />
+          </View>
         )}
+        {hasPager && (
+          <View aria-hidden={isStatic} collapsable={false}>
+            <MapPager
+              maps={maps}
+              activeMap={activeMap}
+              size={pageSize}
+              renderMap={renderPagerPage}
+            />
+          </View>
+        )}
+        {!activeMap.map && <MapPlaceholder property={pageProps.property} reason="noMap" />}
       </View>
     </View>
   );

@@ -1,7 +1,7 @@
 import type { PropertyMap } from '@whichdoor/core/api/maps';
 import type { Property } from '@whichdoor/core/api/properties';
 import { findUnit } from '@whichdoor/core/units/match';
-import { memo, useDeferredValue, useMemo, type ReactNode } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedRef, useScrollOffset } from 'react-native-reanimated';
 
@@ -10,6 +10,7 @@ import { NoteCard } from '@/components/notes/NoteCard';
 import { ScoreCard } from '@/components/score/ScoreCard';
 import { OfflineBanner } from '@/components/shell/OfflineBanner';
 import { Notice } from '@/components/ui';
+import { useHasElapsed } from '@/hooks/useHasElapsed';
 import { useRecordRecent } from '@/hooks/useRecordRecent';
 import { openPropertyScreen } from '@/lib/navigation';
 
@@ -21,6 +22,9 @@ import { FeatureChips } from './Features';
 import { LocationCard } from './LocationCard';
 import { PropertyHeading } from './PropertyHeading';
 import { UnitNotice } from './UnitNotice';
+
+/** The longest that the rest of the screen waits for the map's preview. */
+const PREVIEW_TIMEOUT_MS = 600;
 
 interface PropertyDetailProps {
   property: Property;
@@ -50,11 +54,14 @@ const DetailSections = memo(function DetailSections({
 export function PropertyDetail({ property, isPlaceholder, unit }: PropertyDetailProps): ReactNode {
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollOffset = useScrollOffset(scrollRef);
-  const handleMapLoad = useRecordRecent(property, isPlaceholder);
   const activeMap = useActiveMap(property.maps);
   const { map } = activeMap;
-  // The sections below the map are rendered after it, so they do not delay its requests.
-  const isFirstFramePainted = useDeferredValue(true, false);
+  const [isPreviewLoaded, setIsPreviewLoaded] = useState(false);
+  const hasTimedOut = useHasElapsed(map ? PREVIEW_TIMEOUT_MS : 0);
+  // Rendering the sections, the pager or the list of recents any earlier would delay the map.
+  const isMapSettled = isPreviewLoaded || hasTimedOut;
+  const isFullyRendered = useDeferredValue(isMapSettled, false);
+  useRecordRecent(property, { isPlaceholder, isMapSettled, isPreviewLoaded });
   const unitMatch = useMemo(() => (map ? findUnit(map.pins, unit) : null), [map, unit]);
 
   function openViewer(focus?: 'unit'): void {
@@ -74,7 +81,8 @@ export function PropertyDetail({ property, isPlaceholder, unit }: PropertyDetail
           property={property}
           activeMap={activeMap}
           markedPins={unitMatch?.pins ?? []}
-          onLoad={handleMapLoad}
+          canMountPager={isFullyRendered}
+          onLoad={() => setIsPreviewLoaded(true)}
           onPress={() => openViewer()}
         />
         <View className="-mt-5 rounded-t-3xl bg-page">
@@ -91,7 +99,7 @@ export function PropertyDetail({ property, isPlaceholder, unit }: PropertyDetail
             {unit !== '' && map && !isPlaceholder && (
               <UnitNotice unit={unit} match={unitMatch} hasPins={map.pins.length > 0} />
             )}
-            {isFirstFramePainted && <DetailSections property={property} map={map} />}
+            {isFullyRendered && <DetailSections property={property} map={map} />}
           </View>
         </View>
       </Animated.ScrollView>

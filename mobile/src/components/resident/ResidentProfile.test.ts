@@ -102,6 +102,7 @@ describe('a profile', () => {
   test("is not stored when its property's Detail is opened", async () => {
     await lookUpResident();
     await pressButton(/Property details/);
+    await advanceAppTime();
 
     const storedText = JSON.stringify([...phone.storage.entries]);
     expect(storedText).toContain(property.id);

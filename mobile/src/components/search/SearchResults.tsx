@@ -1,18 +1,14 @@
-import type { SearchResult } from '@whichdoor/core/api/search';
-import { extractUnit } from '@whichdoor/core/units/extract';
-import { toUnitQuery } from '@whichdoor/core/units/match';
-import { memo, useCallback, useLayoutEffect, useRef, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { memo, type ReactNode } from 'react';
 
 import { useTabBarInset } from '@/components/shell/FloatingTabBar';
 import { useLocation } from '@/hooks/useAccount';
 import { usePropertySearch } from '@/hooks/usePropertySearch';
 import { useRecentProperties } from '@/hooks/useSavedProperties';
-import { openProperty } from '@/lib/navigation';
 
 import { ResultList } from './ResultList';
 import { buildResultListRows } from './rows';
 import { SearchNotice } from './SearchNotice';
+import { useOpenResult } from './useOpenResult';
 
 interface SearchResultsProps {
   inputText: string;
@@ -28,20 +24,7 @@ export const SearchResults = memo(function SearchResults({
   const bottomInset = useTabBarInset();
   const search = usePropertySearch(inputText, position);
   const recents = useRecentProperties();
-
-  // A ref keeps `openResult` stable, so memoized cards do not re-render on each keystroke.
-  const queryTextRef = useRef(search.queryText);
-  useLayoutEffect(() => {
-    queryTextRef.current = search.queryText;
-  });
-
-  const openResult = useCallback(({ id, match }: SearchResult) => {
-    // A close match may be a different property, where a marked unit would be misleading.
-    const unit = match === 'full' ? toUnitQuery(extractUnit(queryTextRef.current)) : undefined;
-    Keyboard.dismiss();
-    openProperty(id, { unit });
-  }, []);
-
+  const openResult = useOpenResult(search);
   const rows = buildResultListRows(search, isNearMe ? [] : recents, position);
 
   return (

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { readFile } from '@whichdoor/test/app/fake-file-system';
+import { getMapImageProps } from '@whichdoor/test/app/images';
 import { emitLayout, performAction, pressButton, typeText } from '@whichdoor/test/app/interactions';
 import { createSignedInPhone } from '@whichdoor/test/app/phone';
 import { openRoute, renderApp } from '@whichdoor/test/app/render-app';
 import { createServer } from '@whichdoor/test/app/server';
-import { Image } from 'expo-image';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 const CAROUSEL_GESTURE_ID = 'rnrc-gesture-handler';
@@ -25,10 +25,7 @@ beforeEach(async () => {
 
 const isGestureEnabled = (testId) => getByGestureTestId(testId).config.enabled;
 
-function getFullSizeImageProps() {
-  const images = screen.UNSAFE_getAllByType(Image);
-  return images.find((image) => image.props.testID === 'map-full').props;
-}
+const getFullSizeImageProps = () => getMapImageProps('full')[0];
 
 test('the carousel pages only while the map is not zoomed', async () => {
   expect(isGestureEnabled(CAROUSEL_GESTURE_ID)).toBe(true);

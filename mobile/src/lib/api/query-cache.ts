@@ -10,6 +10,7 @@ export const QUERY_KEYS = {
   searches: ['search'],
   search: (request: SearchRequest) => ['search', request],
   property: (id: string) => ['property', id],
+  mapPreview: (mapId: string) => ['map-preview', mapId],
   hiddenProperties: ['hidden-properties'],
   myUploads: ['my-uploads'],
   pendingUploads: ['pending-uploads'],
