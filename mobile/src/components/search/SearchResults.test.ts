@@ -5,10 +5,11 @@ import { createSignedInPhone } from '@whichdoor/test/app/phone';
 import { renderApp } from '@whichdoor/test/app/render-app';
 import { createServer } from '@whichdoor/test/app/server';
 
+let server;
 let phone;
 
 beforeEach(async () => {
-  const server = createServer();
+  server = createServer();
   server.addProperty({ name: 'Oak Ridge' });
   server.addProperty({ name: 'Elm Terrace' });
   phone = await createSignedInPhone(server);
@@ -36,6 +37,16 @@ test('a slow response does not replace a newer one', async () => {
 
   expect(screen.getByText('Elm Terrace')).toBeOnTheScreen();
   expect(screen.queryByText('Oak Ridge')).toBeNull();
+});
+
+test('the next page of a short list loads without scrolling', async () => {
+  const { items } = await server.driverApi.searchProperties({ q: 'austin' });
+  const pages = [{ items: [items[0]], nextCursor: 'next' }, { items: [items[1]] }];
+  phone.network.interceptRequests('searchProperties', async () => pages.shift());
+
+  await searchFor('austin');
+
+  expect(screen.getByText(items[1].name)).toBeOnTheScreen();
 });
 
 test('a search that failed offline is repeated on reconnect', async () => {

@@ -1,9 +1,11 @@
-import type { ReactNode, Ref } from 'react';
+import { useEffect, useEffectEvent, type ReactNode, type Ref } from 'react';
 import { FlatList, Keyboard, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Spinner, TextButton } from '@/components/ui';
 import { GUTTER } from '@/theme/tokens';
+
+const MAX_ROWS_PER_SCREEN = 12;
 
 /** The subset of an infinite query that the list needs to load the next page. */
 export interface Pagination {
@@ -38,10 +40,19 @@ export function CardList<Item>({
   ...props
 }: CardListProps<Item>): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const canLoadNextPage = pagination?.hasNextPage === true && !pagination.isFetchNextPageError;
 
   function loadNextPage(): void {
-    if (pagination?.hasNextPage && !pagination.isFetchNextPageError) pagination.fetchNextPage();
+    if (canLoadNextPage) pagination.fetchNextPage();
   }
+
+  // `onEndReached` fires once per content height, which is equal for all lists that fit the screen.
+  const isShortList = (props.data?.length ?? 0) <= MAX_ROWS_PER_SCREEN;
+  const needsNextPage = isShortList && canLoadNextPage && !pagination.isFetching;
+  const fillScreen = useEffectEvent(loadNextPage);
+  useEffect(() => {
+    if (needsNextPage) fillScreen();
+  }, [needsNextPage]);
 
   return (
     <FlatList
