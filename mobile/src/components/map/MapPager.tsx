@@ -50,7 +50,7 @@ interface MapPagerProps {
   renderMap: (map: PropertyMap, isActive: boolean) => ReactNode;
 }
 
-function MapCarousel({
+export function MapPager({
   maps,
   activeMap,
   size,
@@ -79,7 +79,7 @@ function MapCarousel({
       snapMomentum={SNAP_MOMENTUM_SECONDS}
       overscrollEnabled={false}
       renderWindowSize={3}
-      scrollEnabled={isPagingEnabled}
+      scrollEnabled={isPagingEnabled && maps.length > 1}
       onConfigurePanGesture={configurePanGesture}
       onSnapToItem={activeMap.selectIndex}
       renderItem={({ item, index }) => (
@@ -89,15 +89,4 @@ function MapCarousel({
       )}
     />
   );
-}
-
-export function MapPager(props: MapPagerProps): ReactNode {
-  const { maps, size, renderMap } = props;
-  // The carousel is slow to mount, and most properties have one map.
-  if (maps.length > 1) return <MapCarousel {...props} />;
-  return maps.map((map) => (
-    <View key={map.id} style={size}>
-      {renderMap(map, true)}
-    </View>
-  ));
 }
