@@ -18,18 +18,20 @@ export function useOnScreenActive(callback: () => unknown): void {
   const runCallback = useEffectEvent(callback);
 
   useEffect(() => {
-    function runIfFocused(): void {
-      if (navigation.isFocused()) runCallback();
+    let wasActive = false;
+    function updateActiveState(isActive: boolean): void {
+      if (isActive && !wasActive) runCallback();
+      wasActive = isActive;
     }
 
-    runIfFocused();
-    const unsubscribeFromFocus = navigation.addListener('focus', runIfFocused);
-    const unsubscribeFromAppState = subscribeToAppState((isForeground) => {
-      if (isForeground) runIfFocused();
-    });
-    return () => {
-      unsubscribeFromFocus();
-      unsubscribeFromAppState();
-    };
+    updateActiveState(navigation.isFocused());
+    const unsubscribeFunctions = [
+      navigation.addListener('focus', () => updateActiveState(true)),
+      navigation.addListener('blur', () => updateActiveState(false)),
+      subscribeToAppState((isForeground) =>
+        updateActiveState(isForeground && navigation.isFocused()),
+      ),
+    ];
+    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   }, [navigation]);
 }
