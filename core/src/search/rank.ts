@@ -116,6 +116,7 @@ export function rankCandidates<T extends Rankable>(candidates: ScoredCandidate<T
     matches[match].map((candidate) => ({
       match,
       distanceMeters: candidate.distanceMeters,
+      // V8 is much slower to add fields after a spread than before it.
       ...candidate.property,
     })),
   );

@@ -11,7 +11,7 @@ import type { PropertyRow } from '../properties/rows';
 
 export interface Matches {
   results: Ranked<PropertyRow>[];
-  /** A lookup reached its limit, so a higher `resultLimit` could find more results. */
+  /** A filter may have reached its limit, so a higher `resultLimit` could find more results. */
   isTruncated: boolean;
 }
 

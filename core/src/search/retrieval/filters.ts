@@ -102,6 +102,7 @@ export function buildNamePrefixFilter(
 /** Returns "coa" to "coz" for "co", and "saa" to "saz" followed by "sa" to "sz" for "s". */
 function extendShortPrefix(prefix: string): string[] {
   if (prefix.length > MAX_SHORT_PREFIX_LENGTH) return [];
+  // The first extension usually fills the page, so only that one is split further.
   return [...extendShortPrefix(`${prefix}a`), ...Array.from(ALPHABET, (letter) => prefix + letter)];
 }
 

@@ -49,6 +49,7 @@ function sortByDistance<T extends Position>(entries: Entry<T>[], position: Posit
 export class MemoryIndex<T extends PropertyDetails> {
   private readonly entriesByTerm = new Map<string, Entry<T>[]>();
   private readonly wordsByTypoKey = new Map<string, string[]>();
+  /** As on the server, a word stays after its last property is removed. */
   private readonly vocabulary = new Set<string>();
   private readonly entriesByProperty = new Map<T, Entry<T>>();
   private properties: T[] = [];

@@ -53,7 +53,7 @@ export class StagedSearch<T extends Rankable> {
 
   buildLookup(stage: Stage, corrections: Corrections = NO_CORRECTIONS): IndexLookup {
     const { query, position, resultLimit } = this;
-    // With no typos and no distances, a later filter's candidates rank below an earlier one's.
+    // With no typos and no distances, a later filter is never a better match than an earlier one.
     const isInRankingOrder = !stage.isFuzzy && !position;
     return {
       filters: stage.buildFilters({ query, position, corrections }),
