@@ -2,7 +2,7 @@ import { openSearchResult, swipeLeft } from './support/actions';
 import { NEW_USER_EMAIL } from './support/demo-data';
 import { expect, test } from './support/fixtures';
 import { getCenter, getStableBox } from './support/geometry';
-import { getMapImage, getMapResolution } from './support/inspection';
+import { getMapImage, getMapResolution, PREVIEW_RESOLUTION } from './support/inspection';
 import { addUploads, approveUpload, fetchProperty, hideProperty } from './support/server-setup';
 
 /** Waits until a two-page pager has replaced the static page, which adds a third thumbnail. */
@@ -84,18 +84,19 @@ test('the map does not flicker when the pager replaces the static page', async (
   await phone.disableLongTimers();
   const releaseRequests = await phone.network.holdRequests(/^GET \/properties\//);
   await openSearchResult(phone, 'oak ridge', 'Oak Ridge Apartments');
-  await expect.poll(() => getMapResolution(phone)).toBe(900);
+  await expect.poll(() => getMapResolution(phone)).toBe(PREVIEW_RESOLUTION);
   const staticPage = await getMapImage(phone).elementHandle();
   const loadedCountAtRemoval = phone.page.waitForFunction((element) => {
     if (element.isConnected) return null;
     const previews = [...document.querySelectorAll('[data-testid="map-preview"] img')];
-    return { count: previews.filter((image) => image.complete).length };
+    const onScreen = previews.filter((image) => image.getBoundingClientRect().x < innerWidth / 2);
+    return { count: onScreen.filter((image) => image.complete).length };
   }, staticPage);
 
   await releaseRequests();
 
   const { count } = await (await loadedCountAtRemoval).jsonValue();
-  expect(count).toBeGreaterThan(0);
+  expect(count).toBe(1);
 });
 
 test('a newly published map replaces the stored one on screen', async ({ openApp, server }) => {

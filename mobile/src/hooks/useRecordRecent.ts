@@ -1,7 +1,8 @@
 import type { Property } from '@whichdoor/core/api/properties';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import type { Account } from '@/lib/account/account';
+import { isPropertyFresh } from '@/lib/api/properties';
 import { evictUnusedData } from '@/lib/offline/eviction';
 import { showErrorToast } from '@/store/toast';
 
@@ -21,7 +22,7 @@ async function saveRecent(
 
 interface RecordRecentOptions {
   isPlaceholder: boolean;
-  /** A new recent is written once this is true, or when the screen closes. */
+  /** The recent is written once this is true, or when the screen closes. */
   isMapSettled: boolean;
   /** The full-size map is downloaded after the preview, so the two do not compete for bandwidth. */
   isPreviewLoaded: boolean;
@@ -34,18 +35,16 @@ export function useRecordRecent(
 ): void {
   const account = useAccount();
   const isStorable = !isPlaceholder && property.status === 'active';
-  // A stored property is not deferred: a write on close would restore it after a 404 deleted it.
-  const [isNew] = useState(() => !account.localData.properties.get(property.id));
-  const isDeferred = isNew && !isMapSettled;
   const { currentMap } = property;
 
   const saveProperty = useEffectEvent(() => saveRecent(account, property).catch(showErrorToast));
   useEffect(() => {
-    if (isStorable && !isDeferred) void saveProperty();
-  }, [isStorable, isDeferred]);
+    if (isStorable && isMapSettled) void saveProperty();
+  }, [isStorable, isMapSettled]);
 
   const flushDeferredWrite = useEffectEvent(() => {
-    if (isStorable && isDeferred) void saveProperty();
+    // A 404 also closes the screen, and its cached property must not be stored.
+    if (isStorable && !isMapSettled && isPropertyFresh(account, property.id)) void saveProperty();
   });
   useEffect(() => () => flushDeferredWrite(), []);
 

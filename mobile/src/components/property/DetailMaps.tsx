@@ -44,6 +44,8 @@ export function DetailMaps({
   const hasSeveralMaps = maps.length > 1;
   const pageSize = usePageSize(maps[0]);
   const [isStatic, setIsStatic] = useState(!hasSeveralMaps);
+  // A page that loaded before it became active reports no further load.
+  if (isStatic && activeMap.index > 0) setIsStatic(false);
   const hasPager = !isStatic || (hasSeveralMaps && canMountPager);
 
   function renderPagerPage(map: PropertyMap, isActive: boolean): ReactNode {

@@ -104,6 +104,13 @@ describe('a search result with two maps', () => {
     expect(screen.getAllByRole('img', { name: 'Map of Two Maps' })).toHaveLength(1);
   });
 
+  test('removes the static page after a swipe to a page that has already loaded', async () => {
+    await advanceAppTime(SECOND);
+    await performAction(() => screen.UNSAFE_getByType(Carousel).props.onSnapToItem(1));
+
+    expect(countImagesOutsideCarousel()).toBe(0);
+  });
+
   test.each(['onLoad', 'onError'])(
     "removes the static page at the carousel's %s",
     async (event) => {

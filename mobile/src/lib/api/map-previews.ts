@@ -12,6 +12,7 @@ export async function prefetchPreview(account: Account, map: MapImage): Promise<
   await account.queryClient.prefetchQuery({
     queryKey: QUERY_KEYS.mapPreview(map.id),
     async queryFn() {
+      // `Image.prefetch` would download at low priority on iOS.
       const image = await Image.loadAsync(account.getRemoteFile(map.urls.preview));
       image.release();
       return null;

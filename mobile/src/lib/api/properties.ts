@@ -48,6 +48,12 @@ export function refreshProperty(account: Account, id: string): Promise<void> {
   });
 }
 
+/** True when the last request for the property succeeded and no other is in flight. */
+export function isPropertyFresh({ queryClient }: Account, id: string): boolean {
+  const state = queryClient.getQueryState(QUERY_KEYS.property(id));
+  return state?.status === 'success' && state.fetchStatus === 'idle';
+}
+
 function buildPlaceholderProperty(result: PropertySummary): Property {
   const summary = propertySummarySchema.parse(result);
   return {
