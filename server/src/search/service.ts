@@ -20,7 +20,7 @@ interface ResultPage {
   hasNextPage: boolean;
 }
 
-function encodeCursor(pageIndex: number): string {
+export function encodeCursor(pageIndex: number): string {
   return Buffer.from(`page:${pageIndex}`).toString('base64url');
 }
 
