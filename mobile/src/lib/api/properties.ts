@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type QueryState } from '@tanstack/react-query';
 import {
   propertySummarySchema,
   type Property,
@@ -48,10 +48,13 @@ export function refreshProperty(account: Account, id: string): Promise<void> {
   });
 }
 
-/** True when the last request for the property succeeded and no other is in flight. */
-export function isPropertyFresh({ queryClient }: Account, id: string): boolean {
-  const state = queryClient.getQueryState(QUERY_KEYS.property(id));
+/** True when the last request succeeded and no other is in flight. */
+function isQueryFresh(state: Pick<QueryState, 'status' | 'fetchStatus'> | undefined): boolean {
   return state?.status === 'success' && state.fetchStatus === 'idle';
+}
+
+export function isPropertyFresh({ queryClient }: Account, id: string): boolean {
+  return isQueryFresh(queryClient.getQueryState(QUERY_KEYS.property(id)));
 }
 
 function buildPlaceholderProperty(result: PropertySummary): Property {
@@ -93,7 +96,7 @@ export function useProperty(id: string): PropertyQuery {
   return {
     property: isNotFound ? undefined : (offlineCopy ?? query.data ?? placeholder),
     isPlaceholder: !offlineCopy && !query.data,
-    isFresh: query.isSuccess && !query.isFetching,
+    isFresh: isQueryFresh(query),
     error: query.error,
     refetch: () => void query.refetch(),
   };
