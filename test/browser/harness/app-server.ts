@@ -67,8 +67,6 @@ export async function startAppServer({
       webServer.close();
       webServer.closeAllConnections();
       await apiServer.stop();
-      // Pool connections may still be closing, and dropping the database would log each as lost.
-      apiServer.context.logger.level = 'silent';
       await deleteData();
     },
   };
