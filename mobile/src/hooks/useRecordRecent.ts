@@ -2,20 +2,20 @@ import type { Property } from '@whichdoor/core/api/properties';
 import { useEffect, useEffectEvent } from 'react';
 
 import type { Account } from '@/lib/account/account';
-import { isPropertyFresh } from '@/lib/api/properties';
+import { getLatestProperty } from '@/lib/api/properties';
 import { evictUnusedData } from '@/lib/offline/eviction';
 import { showErrorToast } from '@/store/toast';
 
 import { useAccount } from './useAccount';
 
-async function saveRecent(
-  { localData, favoriteSync, getServerTime }: Account,
-  property: Property,
-): Promise<void> {
+async function saveRecent(account: Account, propertyId: string): Promise<void> {
+  const { localData, favoriteSync, getServerTime } = account;
+  const property = getLatestProperty(account, propertyId);
+  if (property?.status !== 'active') return;
   await Promise.all([
-    localData.recents.set(property.id, getServerTime()),
-    localData.properties.set(property.id, property),
-    favoriteSync.markOpened(property.id),
+    localData.recents.set(propertyId, getServerTime()),
+    localData.properties.set(propertyId, property),
+    favoriteSync.markOpened(propertyId),
   ]);
   await evictUnusedData(localData);
 }
@@ -37,14 +37,13 @@ export function useRecordRecent(
   const isStorable = !isPlaceholder && property.status === 'active';
   const { currentMap } = property;
 
-  const saveProperty = useEffectEvent(() => saveRecent(account, property).catch(showErrorToast));
+  const saveProperty = useEffectEvent(() => saveRecent(account, property.id).catch(showErrorToast));
   useEffect(() => {
     if (isStorable && isMapSettled) void saveProperty();
   }, [isStorable, isMapSettled]);
 
   const flushDeferredWrite = useEffectEvent(() => {
-    // A 404 also closes the screen, and its cached property must not be stored.
-    if (isStorable && !isMapSettled && isPropertyFresh(account, property.id)) void saveProperty();
+    if (!isMapSettled) void saveProperty();
   });
   useEffect(() => () => flushDeferredWrite(), []);
 

@@ -7,7 +7,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { hasErrorCode } from '@/lib/api/failures';
-import { updatePropertyCaches } from '@/lib/api/properties';
+import { refreshProperty, updatePropertyCaches } from '@/lib/api/properties';
 import { formatDateTime } from '@/lib/format';
 import type { SurveyDraft } from '@/lib/offline/schemas';
 import { showErrorToast } from '@/store/toast';
@@ -71,9 +71,9 @@ export function useSurvey(property: Property): Survey {
       setIsSubmitted(true);
       updatePropertyCaches(account, rescored);
     } catch (error) {
-      if (hasErrorCode(error, 'survey_limit') && error.retryAt) {
+      if (hasErrorCode(error, 'survey_limit')) {
         await surveyDrafts.delete(property.id);
-        updatePropertyCaches(account, { ...property, nextSurveyAt: error.retryAt.toISOString() });
+        await refreshProperty(account, property.id);
       }
       throw error;
     }

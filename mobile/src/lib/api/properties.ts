@@ -1,4 +1,4 @@
-import { useQuery, type QueryState } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import {
   propertySummarySchema,
   type Property,
@@ -30,12 +30,19 @@ export function updatePropertyCaches(
 }
 
 async function fetchProperty(account: Account, id: string): Promise<Property> {
+  const { api, queryClient, localData } = account;
+  const getCachedProperty = (): Property | undefined =>
+    queryClient.getQueryData(QUERY_KEYS.property(id));
+  const cachedBeforeRequest = getCachedProperty();
   try {
-    const property = await account.api.getProperty(id);
+    const property = await api.getProperty(id);
+    // A survey or an edit that completed during the request may be newer than this response.
+    const cachedProperty = getCachedProperty();
+    if (cachedProperty && cachedProperty !== cachedBeforeRequest) return cachedProperty;
     updatePropertyCaches(account, property);
     return property;
   } catch (error) {
-    if (hasErrorCode(error, 'not_found')) await account.localData.properties.delete(id);
+    if (hasErrorCode(error, 'not_found')) localData.properties.delete(id).catch(showErrorToast);
     throw error;
   }
 }
@@ -48,13 +55,14 @@ export function refreshProperty(account: Account, id: string): Promise<void> {
   });
 }
 
-/** True when the last request succeeded and no other is in flight. */
-function isQueryFresh(state: Pick<QueryState, 'status' | 'fetchStatus'> | undefined): boolean {
-  return state?.status === 'success' && state.fetchStatus === 'idle';
-}
-
-export function isPropertyFresh({ queryClient }: Account, id: string): boolean {
-  return isQueryFresh(queryClient.getQueryState(QUERY_KEYS.property(id)));
+/** Reads the caches, which can be newer than what a component last rendered. */
+export function getLatestProperty(
+  { queryClient, localData }: Account,
+  id: string,
+): Property | undefined {
+  const state = queryClient.getQueryState<Property>(QUERY_KEYS.property(id));
+  if (hasErrorCode(state?.error, 'not_found')) return undefined;
+  return localData.properties.get(id) ?? state?.data;
 }
 
 function buildPlaceholderProperty(result: PropertySummary): Property {
@@ -96,7 +104,7 @@ export function useProperty(id: string): PropertyQuery {
   return {
     property: isNotFound ? undefined : (offlineCopy ?? query.data ?? placeholder),
     isPlaceholder: !offlineCopy && !query.data,
-    isFresh: isQueryFresh(query),
+    isFresh: query.isSuccess && !query.isFetching,
     error: query.error,
     refetch: () => void query.refetch(),
   };

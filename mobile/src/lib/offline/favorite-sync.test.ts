@@ -57,6 +57,17 @@ test('a favorite added from a stale copy gets the current map on reconnect', asy
   expect(hasFullSizeFile(phone.localData.mapFiles.store.getState(), newMap)).toBe(true);
 });
 
+test('a favorite restored from a stale copy keeps the newer offline copy', async () => {
+  const newMap = server.addMap(property.id);
+  await phone.addFavorite(property);
+  phone.network.setConnected(false);
+  await phone.account.favoriteSync.removeFavorite(property.id);
+
+  await phone.addFavorite(property);
+
+  expect(phone.localData.properties.get(property.id).currentMap.id).toBe(newMap.id);
+});
+
 test('a favorite removed offline is not restored by the pull at the next launch', async () => {
   await phone.addFavorite(property);
   phone.network.setReachable(false);

@@ -4,7 +4,7 @@ import { propertySchema, type Property } from '@whichdoor/core/api/properties';
 import { showErrorToast } from '@/store/toast';
 
 import { processSequentially } from './background-task';
-import type { Change } from './collection';
+import type { Change, Collection, Records } from './collection';
 import type { LocalFavorite } from './schemas';
 import { createSyncTask, type SyncContext, type SyncTask } from './sync-task';
 import { isPermanentError } from '../api/failures';
@@ -14,6 +14,18 @@ export interface FavoriteSync extends SyncTask {
   addFavorite(property: Property, lastOpenedAt?: number): Promise<void>;
   removeFavorite(propertyId: string): Promise<void>;
   markOpened(propertyId: string): Promise<void>;
+}
+
+/** Skips each copy that changed since `snapshot`, which was taken before the request. */
+function storeFetchedProperties(
+  properties: Collection<Property>,
+  snapshot: Records<Property>,
+  fetchedProperties: Property[],
+): Promise<void> {
+  const changes = fetchedProperties
+    .filter(({ id }) => !properties.get(id) || properties.get(id) === snapshot.get(id))
+    .map((property): Change<Property> => [property.id, property]);
+  return properties.applyChanges(changes);
 }
 
 async function pushFavorite({ api, localData }: SyncContext, id: string): Promise<void> {
@@ -27,7 +39,10 @@ async function pushFavorite({ api, localData }: SyncContext, id: string): Promis
     if (favorite.isFavorite) {
       await api.putFavorite(id, { lastOpenedAt: new Date(favorite.lastOpenedAt).toISOString() });
       // The starred copy can be stale, or a search result that has no pins.
-      if (favorite.dirtyField === 'isFavorite') await properties.set(id, await api.getProperty(id));
+      if (favorite.dirtyField === 'isFavorite') {
+        const snapshot = properties.store.getState();
+        await storeFetchedProperties(properties, snapshot, [await api.getProperty(id)]);
+      }
       syncedFavorite = { ...favorite, dirtyField: null };
     } else {
       await api.deleteFavorite(id);
@@ -58,6 +73,7 @@ function toLocalFavorite({ lastOpenedAt }: Favorite): LocalFavorite {
 
 async function pullFavorites(context: SyncContext): Promise<void> {
   const { favorites, properties } = context.localData;
+  const snapshot = properties.store.getState();
   const remoteFavorites = await fetchAllFavorites(context);
 
   const remoteById = new Map(remoteFavorites.map((item) => [item.id, toLocalFavorite(item)]));
@@ -65,13 +81,10 @@ async function pullFavorites(context: SyncContext): Promise<void> {
   const favoriteChanges = [...allIds]
     .filter((id) => !favorites.get(id)?.dirtyField)
     .map((id): Change<LocalFavorite> => [id, remoteById.get(id)]);
-  const propertyChanges = remoteFavorites.map((item): Change<Property> => [
-    item.id,
-    propertySchema.parse(item),
-  ]);
+  const remoteProperties = remoteFavorites.map((item) => propertySchema.parse(item));
 
   await Promise.all([
-    properties.applyChanges(propertyChanges),
+    storeFetchedProperties(properties, snapshot, remoteProperties),
     favorites.applyChanges(favoriteChanges),
   ]);
 }
@@ -107,7 +120,7 @@ export function createFavoriteSync(
     ...task,
     async addFavorite(property, lastOpenedAt = getServerTime()) {
       await Promise.all([
-        properties.set(property.id, property),
+        properties.set(property.id, properties.get(property.id) ?? property),
         saveFavorite(property.id, { isFavorite: true, lastOpenedAt, dirtyField: 'isFavorite' }),
       ]);
       onFavoritesAdded();
