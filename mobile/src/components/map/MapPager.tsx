@@ -66,6 +66,11 @@ export function MapPager({
     carouselRef.current?.scrollTo({ index: activeMap.index, animated: false });
   }, [activeMap.index]);
 
+  function handleSnapToItem(index: number): void {
+    // `scrollTo` also calls this, and must not turn the offline fallback into a selection.
+    if (index !== activeMap.index) activeMap.selectIndex(index);
+  }
+
   // With `keyExtractor`, the carousel would follow a superseded map instead of `activeMap.index`.
   return (
     <Carousel
@@ -81,7 +86,7 @@ export function MapPager({
       renderWindowSize={3}
       scrollEnabled={isPagingEnabled && maps.length > 1}
       onConfigurePanGesture={configurePanGesture}
-      onSnapToItem={activeMap.selectIndex}
+      onSnapToItem={handleSnapToItem}
       renderItem={({ item, index }) => (
         <View key={item.id} style={size}>
           {renderMap(item, index === activeMap.index)}
