@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactNode, type Ref } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode, type Ref } from 'react';
 import { FlatList, Keyboard, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -41,18 +41,22 @@ export function CardList<Item>({
 }: CardListProps<Item>): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const canLoadNextPage = pagination?.hasNextPage === true && !pagination.isFetchNextPageError;
+  const isNextPageDeferredRef = useRef(false);
 
   function loadNextPage(): void {
-    if (canLoadNextPage) pagination.fetchNextPage();
+    if (!canLoadNextPage) return;
+    // `fetchNextPage` would cancel a refetch and keep the stale pages.
+    isNextPageDeferredRef.current = pagination.isFetching;
+    if (!pagination.isFetching) pagination.fetchNextPage();
   }
 
   // `onEndReached` fires once per content height, which is equal for all lists that fit the screen.
   const isShortList = (props.data?.length ?? 0) <= MAX_ROWS_PER_SCREEN;
-  const needsNextPage = isShortList && canLoadNextPage && !pagination.isFetching;
-  const fillScreen = useEffectEvent(loadNextPage);
+  const isReadyForNextPage = canLoadNextPage && !pagination.isFetching;
+  const resumeLoading = useEffectEvent(loadNextPage);
   useEffect(() => {
-    if (needsNextPage) fillScreen();
-  }, [needsNextPage]);
+    if (isReadyForNextPage && (isShortList || isNextPageDeferredRef.current)) resumeLoading();
+  }, [isReadyForNextPage, isShortList]);
 
   return (
     <FlatList
