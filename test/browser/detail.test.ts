@@ -2,12 +2,22 @@ import { openSearchResult, swipeLeft } from './support/actions';
 import { NEW_USER_EMAIL } from './support/demo-data';
 import { expect, test } from './support/fixtures';
 import { getCenter, getStableBox } from './support/geometry';
-import { getMapImage, getMapResolution, PREVIEW_RESOLUTION } from './support/inspection';
+import {
+  findStoredValues,
+  getMapImage,
+  getMapResolution,
+  PREVIEW_RESOLUTION,
+} from './support/inspection';
 import { addUploads, approveUpload, fetchProperty, hideProperty } from './support/server-setup';
 
 /** Waits until a two-page pager has replaced the static page, which adds a third thumbnail. */
 function waitForPager(phone) {
   return expect(phone.page.locator('div[data-testid="map-thumb"]')).toHaveCount(2);
+}
+
+/** Detail stores the property after its map has loaded. */
+function waitForOfflineCopy(phone, name) {
+  return expect.poll(() => findStoredValues(phone, [name])).toEqual([name]);
 }
 
 test('Detail renders from the search result before its request completes', async ({ openApp }) => {
@@ -102,7 +112,8 @@ test('the map does not flicker when the pager replaces the static page', async (
 
 test('a newly published map replaces the stored one on screen', async ({ openApp, server }) => {
   const phone = await openApp({ path: '/property/{juniper}' });
-  await expect(phone.getButton('Find a unit')).toBeVisible();
+  await waitForOfflineCopy(phone, 'Juniper Court');
+  await phone.disableLongTimers();
   const [upload] = await addUploads(server, NEW_USER_EMAIL, 'juniper', 1);
   await approveUpload(server, upload.id);
   const releaseRequests = await phone.network.holdRequests(/^GET \/properties\//);
@@ -149,7 +160,7 @@ test('a stored property that has been hidden is no longer shown', async ({
 }) => {
   consoleMonitor.allowHttpStatus(404);
   const phone = await openApp({ path: '/property/{juniper}' });
-  await expect(phone.getButton('Find a unit')).toBeVisible();
+  await waitForOfflineCopy(phone, 'Juniper Court');
 
   await hideProperty(server, 'juniper');
   await phone.launchApp('/property/{juniper}');
