@@ -1,3 +1,4 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 import { createElement } from 'react';
 
@@ -5,11 +6,14 @@ import { AccountContext } from '@/hooks/useAccount';
 
 import { flushPromises } from './time';
 
-/** Renders `useHook` with the account of `phone`, and returns a ref to the hook's result. */
-export async function renderAccountHook(phone, useHook) {
-  const { result } = renderHook(useHook, {
-    wrapper: ({ children }) => createElement(AccountContext, { value: phone.account }, children),
-  });
+/** Renders `useHook` with the account of a phone, and returns a ref to the hook's result. */
+export async function renderAccountHook({ account }, useHook) {
+  function Providers({ children }) {
+    const content = createElement(QueryClientProvider, { client: account.queryClient }, children);
+    return createElement(AccountContext, { value: account }, content);
+  }
+
+  const { result } = renderHook(useHook, { wrapper: Providers });
   await act(flushPromises);
   return result;
 }

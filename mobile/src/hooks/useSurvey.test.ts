@@ -47,16 +47,26 @@ test.each([
   expect(getOfflineCopy().nextSurveyAt).not.toBeNull();
 });
 
-test('a refused survey does not revert a map that arrived during its request', async () => {
-  const survey = { propertyId: property.id, answers: ANSWERS, featuresSeen: [] };
-  await server.driverApi.submitSurvey(survey);
-  const releaseResponses = phone.network.delayResponses('submitSurvey');
-  const submission = surveyRef.current.submitSurvey();
-  const newMap = server.addMap(property.id);
-  await refreshProperty(phone.account, property.id);
+describe('a survey that the server refuses', () => {
+  beforeEach(() =>
+    server.driverApi.submitSurvey({ propertyId: property.id, answers: ANSWERS, featuresSeen: [] }),
+  );
 
-  releaseResponses();
+  test('stores the next allowed date from the error', async () => {
+    const { retryAt } = await surveyRef.current.submitSurvey().catch((error) => error);
 
-  await expect(submission).rejects.toMatchObject({ code: 'survey_limit' });
-  expect(getOfflineCopy().currentMap.id).toBe(newMap.id);
+    expect(getOfflineCopy().nextSurveyAt).toBe(retryAt.toISOString());
+  });
+
+  test('does not revert a map that arrived during its request', async () => {
+    const releaseResponses = phone.network.delayResponses('submitSurvey');
+    const submission = surveyRef.current.submitSurvey();
+    const newMap = server.addMap(property.id);
+    await refreshProperty(phone.account, property.id);
+
+    releaseResponses();
+
+    await expect(submission).rejects.toMatchObject({ code: 'survey_limit' });
+    expect(getOfflineCopy().currentMap.id).toBe(newMap.id);
+  });
 });

@@ -7,7 +7,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { hasErrorCode } from '@/lib/api/failures';
-import { refreshProperty, updatePropertyCaches } from '@/lib/api/properties';
+import { getLatestProperty, updatePropertyCaches } from '@/lib/api/properties';
 import { formatDateTime } from '@/lib/format';
 import type { SurveyDraft } from '@/lib/offline/schemas';
 import { showErrorToast } from '@/store/toast';
@@ -71,9 +71,11 @@ export function useSurvey(property: Property): Survey {
       setIsSubmitted(true);
       updatePropertyCaches(account, rescored);
     } catch (error) {
-      if (hasErrorCode(error, 'survey_limit')) {
+      if (hasErrorCode(error, 'survey_limit') && error.retryAt) {
         await surveyDrafts.delete(property.id);
-        await refreshProperty(account, property.id);
+        const latestProperty = getLatestProperty(account, property.id) ?? property;
+        const nextSurveyAt = error.retryAt.toISOString();
+        updatePropertyCaches(account, { ...latestProperty, nextSurveyAt });
       }
       throw error;
     }

@@ -7,7 +7,7 @@ import { Keyboard } from 'react-native';
 import { useAccount } from '@/hooks/useAccount';
 import type { PropertySearch } from '@/hooks/usePropertySearch';
 import { prefetchPreview } from '@/lib/api/map-previews';
-import { refreshProperty } from '@/lib/api/properties';
+import { prefetchProperty } from '@/lib/api/properties';
 import { openProperty } from '@/lib/navigation';
 
 function findOnlyFullMatch({
@@ -39,7 +39,7 @@ export function useOpenResult(search: PropertySearch): (result: SearchResult) =>
     ({ id, match, currentMap }) => {
       // Started here, these requests overlap the navigation and Detail's first render.
       if (currentMap) void prefetchPreview(account, currentMap);
-      void refreshProperty(account, id);
+      void prefetchProperty(account, id);
       Keyboard.dismiss();
       // A close match may be a different property, where a marked unit would be misleading.
       openProperty(id, { unit: match === 'full' ? unitRef.current : undefined });

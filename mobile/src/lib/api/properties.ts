@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type QueryFunctionContext } from '@tanstack/react-query';
 import {
   propertySummarySchema,
   type Property,
@@ -18,7 +18,7 @@ import type { Account } from '../account/account';
 const PROPERTY_STALE_TIME_MS = 2000;
 
 /** Writes `property` to every cache that holds it: Detail, searches, ResID and the offline copy. */
-export function updatePropertyCaches(
+function writeCachedProperty(
   { queryClient, localData, lookupStore }: Account,
   property: Property,
 ): void {
@@ -29,30 +29,53 @@ export function updatePropertyCaches(
   localData.properties.applyChanges([[property.id, offlineCopy]]).catch(showErrorToast);
 }
 
-async function fetchProperty(account: Account, id: string): Promise<Property> {
-  const { api, queryClient, localData } = account;
-  const getCachedProperty = (): Property | undefined =>
-    queryClient.getQueryData(QUERY_KEYS.property(id));
-  const cachedBeforeRequest = getCachedProperty();
+function deleteCachedProperty({ queryClient, localData }: Account, id: string): void {
+  // A failed query keeps its previous `data`.
+  const query = queryClient.getQueryCache().find({ queryKey: QUERY_KEYS.property(id) });
+  query?.setState({ data: undefined });
+  localData.properties.delete(id).catch(showErrorToast);
+}
+
+async function fetchProperty(
+  account: Account,
+  id: string,
+  context: QueryFunctionContext,
+): Promise<Property> {
   try {
-    const property = await api.getProperty(id);
-    // A survey or an edit that completed during the request may be newer than this response.
-    const cachedProperty = getCachedProperty();
-    if (cachedProperty && cachedProperty !== cachedBeforeRequest) return cachedProperty;
-    updatePropertyCaches(account, property);
+    const property = await account.api.getProperty(id);
+    // Reading `signal` before the response would cancel the query when its screen closes.
+    if (!context.signal.aborted) writeCachedProperty(account, property);
     return property;
   } catch (error) {
-    if (hasErrorCode(error, 'not_found')) localData.properties.delete(id).catch(showErrorToast);
+    if (hasErrorCode(error, 'not_found')) deleteCachedProperty(account, id);
     throw error;
   }
 }
 
-export function refreshProperty(account: Account, id: string): Promise<void> {
+/** A request that started before a mutation may respond after it, with older data. */
+function cancelPropertyQuery({ queryClient }: Account, id: string): void {
+  void queryClient.cancelQueries({ queryKey: QUERY_KEYS.property(id) });
+}
+
+/** Stores a `property` that another route returned, such as a survey or an edit. */
+export function updatePropertyCaches(account: Account, property: Property): void {
+  cancelPropertyQuery(account, property.id);
+  writeCachedProperty(account, property);
+}
+
+/** Requests the property, unless a request is in flight. */
+export function prefetchProperty(account: Account, id: string): Promise<void> {
   return account.queryClient.prefetchQuery({
     queryKey: QUERY_KEYS.property(id),
-    queryFn: () => fetchProperty(account, id),
+    queryFn: (context) => fetchProperty(account, id, context),
     staleTime: 0,
   });
+}
+
+/** Requests the property after a mutation, replacing any request in flight. */
+export function refreshProperty(account: Account, id: string): Promise<void> {
+  cancelPropertyQuery(account, id);
+  return prefetchProperty(account, id);
 }
 
 /** Reads the caches, which can be newer than what a component last rendered. */
@@ -60,9 +83,7 @@ export function getLatestProperty(
   { queryClient, localData }: Account,
   id: string,
 ): Property | undefined {
-  const state = queryClient.getQueryState<Property>(QUERY_KEYS.property(id));
-  if (hasErrorCode(state?.error, 'not_found')) return undefined;
-  return localData.properties.get(id) ?? state?.data;
+  return localData.properties.get(id) ?? queryClient.getQueryData(QUERY_KEYS.property(id));
 }
 
 function buildPlaceholderProperty(result: PropertySummary): Property {
@@ -92,7 +113,7 @@ export function useProperty(id: string): PropertyQuery {
   const offlineCopy = useRecord(account.localData.properties, id);
   const query = useQuery({
     queryKey: QUERY_KEYS.property(id),
-    queryFn: () => fetchProperty(account, id),
+    queryFn: (context) => fetchProperty(account, id, context),
     staleTime: PROPERTY_STALE_TIME_MS,
   });
   const placeholder = useMemo(() => {

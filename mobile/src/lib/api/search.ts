@@ -11,7 +11,7 @@ import { dequal } from 'dequal';
 
 import { useAccount } from '@/hooks/useAccount';
 
-import { refreshProperty } from './properties';
+import { prefetchProperty } from './properties';
 import { CURSOR_PAGINATION, QUERY_KEYS } from './query-cache';
 import type { Account } from '../account/account';
 
@@ -29,7 +29,7 @@ function refreshStaleOfflineCopies(account: Account, results: SearchResult[]): v
       propertySummarySchema.parse(offlineCopy),
       propertySummarySchema.parse(result),
     );
-    if (!isCurrent) void refreshProperty(account, result.id);
+    if (!isCurrent) void prefetchProperty(account, result.id);
   }
 }
 
