@@ -3,6 +3,7 @@ import type { IndexLookup } from '@whichdoor/core/search/retrieval/staged-search
 import { sql, type SQL } from 'drizzle-orm';
 
 import { toMercatorPoint } from './mercator';
+import { pruneFilters } from './term-pruning';
 import { toTsquery } from './text-search';
 import type { Database } from '../db/database';
 import { preparedOnce } from '../db/prepared';
@@ -77,7 +78,8 @@ function buildNewlyMappedIdQuery(rowCount: number): SQL {
 }
 
 export async function findCandidates(db: Database, lookup: IndexLookup): Promise<PropertyRow[]> {
-  const { filters, filterLimit, totalLimit, position } = lookup;
+  const { filterLimit, totalLimit, position } = lookup;
+  const filters = await pruneFilters(db, lookup.filters);
   if (filters.length === 0) return [];
   const ordering = position ? 'nearest' : 'unordered';
   const statementName = `search_${ordering}_${filterLimit}_${totalLimit}`;

@@ -39,6 +39,11 @@ export function toBlockTerm(houseNumber: number, streetKey: string): string {
   return `~${Math.floor(houseNumber / BLOCK_SIZE)}${toStreetTerm(streetKey)}`;
 }
 
+/** True for a name, city, house number, address or block term, whose posting list is short. */
+export function isSelectiveTerm(term: string): boolean {
+  return /^[=@#~]/.test(term);
+}
+
 /** Prefixes are indexed as terms, because that is many times faster than tsquery's `:*`. */
 function getPrefixes(text: string): string[] {
   const prefixes: string[] = [];
