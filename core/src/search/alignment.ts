@@ -1,6 +1,11 @@
 import type { SearchDocument } from './document';
 import { APARTMENTS } from './lexicon';
-import { findPhraseMatches, isBareNumber, type PhraseMatch } from './phrase-match';
+import {
+  findPhraseMatches,
+  getMatchedTokens,
+  isBareNumber,
+  type PhraseMatch,
+} from './phrase-match';
 import { isSignificant, isSingleGenericWord, type Query, type QueryToken } from './query';
 import { findStreetMatches, type StreetMatch } from './street-match';
 import { isKeyword, type Token } from './tokenizer';
@@ -176,6 +181,13 @@ export function isExtraToken(
 
 export function countExtraTokens({ unmatchedKeywords }: Alignment): number {
   return unmatchedKeywords.filter(isSignificant).length;
+}
+
+export function countSignificantTokens(
+  { query }: Alignment,
+  match: PhraseMatch | undefined,
+): number {
+  return match ? getMatchedTokens(query.tokens, match).filter(isSignificant).length : 0;
 }
 
 /** Returns the token directly after `match`, if it is an extra token in the same clause. */

@@ -1,5 +1,6 @@
 import {
   countExtraTokens,
+  countSignificantTokens,
   getExtraTokenAfter,
   isCompleteOrPrefix,
   isExtraToken,
@@ -14,10 +15,6 @@ import { isKeyword } from './tokenizer';
 
 /** A `nearbyAddress` would be `full` but for a small difference in the house number. */
 export type MatchClass = 'full' | 'nearbyAddress' | 'partial' | 'none';
-
-function countSignificantTokens({ query }: Alignment, match: PhraseMatch | undefined): number {
-  return match ? getMatchedTokens(query.tokens, match).filter(isSignificant).length : 0;
-}
 
 /** False for "Oak Hill Rd" or "Oak Ave" against Oak St, and for "S Main St" against N Main St. */
 export function isSameStreet(alignment: Alignment, street: StreetMatch): boolean {

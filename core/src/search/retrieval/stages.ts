@@ -17,11 +17,15 @@ import {
   type TermFilter,
 } from './filters';
 import { getSurroundingCellTerms, GRID_LEVELS, type GridLevel } from './grid';
+import {
+  differsOnlyInHouseNumber,
+  differsOnlyInZip,
+  hasConfidentMatch,
+  hasConfidentMultiWordName,
+} from './stop-conditions';
 import { getBigrams, toHouseNumberTerm, toNamePrefixTerm, toStreetTerm } from './terms';
 import type { Position } from '../../api/fields';
-import { countExtraTokens } from '../alignment';
 import { parseHouseNumbers } from '../house-numbers';
-import { matchesLocality } from '../locality';
 import {
   getLongestTokens,
   isGeneric,
@@ -30,7 +34,7 @@ import {
   type Query,
   type QueryToken,
 } from '../query';
-import { isLocal, type MatchPartition, type ScoredCandidate } from '../rank';
+import type { MatchPartition } from '../rank';
 
 interface StageInput {
   query: Query;
@@ -50,6 +54,8 @@ export interface Stage {
 const MIN_DISTINCTIVE_LENGTH = 3;
 /** One matching word among more than this many is too weak to search for nationwide. */
 const MAX_ANY_WORD_TOKENS = 3;
+/** This many keywords have so few matches that one area is enough to find the nearest. */
+const MIN_SELECTIVE_KEYWORDS = 3;
 const NATIONWIDE: TermFilter = [];
 
 function buildAreaFilters(position: Position | undefined, levels: GridLevel[]): TermFilter[] {
@@ -92,7 +98,8 @@ function buildExactFilters({ query, position }: StageInput): TermFilter[] {
   ];
   // A distinctive complete name across the city outranks nearer, longer names.
   const priorityFilters = isSingleGenericWord(query) ? [] : [name];
-  const scopes = [...buildAreaFilters(position, GRID_LEVELS), NATIONWIDE];
+  const levels: GridLevel[] = keywords.length < MIN_SELECTIVE_KEYWORDS ? GRID_LEVELS : ['metro'];
+  const scopes = [...buildAreaFilters(position, levels), NATIONWIDE];
   return [
     ...applyScopes(priorityFilters, buildAreaFilters(position, ['district', 'metro'])),
     ...applyScopes([buildNameAndLocalityFilter(keywords)], [NATIONWIDE]),
@@ -102,7 +109,7 @@ function buildExactFilters({ query, position }: StageInput): TermFilter[] {
 
 function buildFuzzyScopes({ query, position, corrections }: StageInput): TermFilter[] {
   const locality = buildLocalityFilter(query.keywords, corrections);
-  return [locality, ...buildAreaFilters(position, ['metro', 'state']), NATIONWIDE];
+  return [locality, ...buildAreaFilters(position, ['metro']), NATIONWIDE];
 }
 
 function buildCorrectedFilters(input: StageInput): TermFilter[] {
@@ -119,6 +126,11 @@ function buildCorrectedFilters(input: StageInput): TermFilter[] {
   ];
 }
 
+function buildNameInLocalityFilters({ query: { keywords } }: StageInput): TermFilter[] {
+  const anyName = buildEmbeddedNameFilter(keywords, 1, MAX_NAME_TOKENS);
+  return applyScopes([anyName], [buildLocalityFilter(keywords)]);
+}
+
 function buildEmbeddedFilters(input: StageInput): TermFilter[] {
   const { query, corrections } = input;
   const { keywords } = query;
@@ -133,10 +145,7 @@ function buildEmbeddedFilters(input: StageInput): TermFilter[] {
     buildNearbyAddressFilter(keywords, corrections),
     buildEmbeddedNameFilter(keywords, 1, 1),
   ];
-  return [
-    ...applyScopes([anyName], [buildLocalityFilter(keywords)]),
-    ...applyScopes(filters, buildFuzzyScopes(input)),
-  ];
+  return applyScopes(filters, buildFuzzyScopes(input));
 }
 
 function isDistinctive(token: QueryToken): boolean {
@@ -165,37 +174,26 @@ function buildPartialFilters({
   ];
 }
 
-/** Whether the best full match is certain enough that no later stage could improve on it. */
-function hasConfidentMatch({ full: [best] }: MatchPartition): boolean {
-  if (!best || !isLocal(best)) return false;
-  const { alignment } = best;
-  return (
-    countExtraTokens(alignment) === 0 ||
-    matchesLocality(alignment) ||
-    alignment.street?.hasType === true
-  );
-}
-
-function differsOnlyInHouseNumber({ matchClass, alignment }: ScoredCandidate): boolean {
-  return (
-    matchClass === 'nearbyAddress' &&
-    matchesLocality(alignment) &&
-    countExtraTokens(alignment) === 0
-  );
-}
-
 export const STAGES: Stage[] = [
   // A correctly spelled street address, anywhere in the query.
   {
     isFuzzy: false,
     buildFilters: buildAddressFilters,
     isConclusive: (matches) =>
-      hasConfidentMatch(matches) || matches.close.some(differsOnlyInHouseNumber),
+      hasConfidentMatch(matches) ||
+      matches.close.some(differsOnlyInHouseNumber) ||
+      matches.close.some(differsOnlyInZip),
   },
   // Every keyword, as spelled.
   { isFuzzy: false, buildFilters: buildExactFilters, isConclusive: hasConfidentMatch },
   // A name or an address with one misspelled word.
   { isFuzzy: true, buildFilters: buildCorrectedFilters, isConclusive: hasConfidentMatch },
+  // A complete name and its city or ZIP, among extra words.
+  {
+    isFuzzy: false,
+    buildFilters: buildNameInLocalityFilters,
+    isConclusive: hasConfidentMultiWordName,
+  },
   // A complete name among extra words, or several misspelled words.
   {
     isFuzzy: true,
