@@ -2,13 +2,14 @@ import {
   countExtraTokens,
   countSignificantTokens,
   getExtraTokenAfter,
-  isCompleteOrPrefix,
+  hasPropertySuffix,
   isExtraToken,
   type Alignment,
 } from './alignment';
+import { isCompleteOrPrefix } from './assignments';
 import { APARTMENTS, DIRECTIONS, STREET_TYPES } from './lexicon';
-import { detectLocalityConflict, matchesLocality } from './locality';
-import { getMatchedTokens, type PhraseMatch } from './phrase-match';
+import { detectLocalityConflict, isProseWithoutLocality, matchesLocality } from './locality';
+import { areAdjacent, getMatchedTokens, type PhraseMatch } from './phrase-match';
 import { isGeneric, isSignificant } from './query';
 import { MAX_NEARBY_DIFFERENCE, type StreetMatch } from './street-match';
 import { isKeyword } from './tokenizer';
@@ -131,13 +132,20 @@ function hasDetachedHouseNumber(alignment: Alignment): boolean {
   );
 }
 
+/** True for "Wysong, Alhambra" against Wysong Plaza in Alhambra. */
+function hasNameBesideLocality(alignment: Alignment): boolean {
+  const { name, city, zip, query } = alignment;
+  if (!name?.isAnchored || name.isAmbiguous || !matchesLocality(alignment)) return false;
+  return [city, zip].some((locality) => locality && areAdjacent(name, locality, query.tokens));
+}
+
 function isPartialMatch(alignment: Alignment): boolean {
   const { name, nameRemainder, street, city, unmatchedKeywords, typoCount } = alignment;
   const matchedCount = Math.max(
     countSignificantTokens(alignment, name) + countSignificantTokens(alignment, nameRemainder),
     countSignificantTokens(alignment, street),
   );
-  if (hasDetachedHouseNumber(alignment)) return true;
+  if (hasDetachedHouseNumber(alignment) || hasNameBesideLocality(alignment)) return true;
   if (matchedCount === 0) return city !== undefined && unmatchedKeywords.length === 0;
   const isExactName = name?.isComplete === true && name.typoCount === 0;
   return matchedCount > 1 || isExactName || countExtraTokens(alignment) + typoCount <= 1;
@@ -152,8 +160,7 @@ function isLocalityCompatible(
   return conflict === 'none' || (conflict === 'possible' && isNearDriver);
 }
 
-/** `isNearDriver` resolves a possible locality conflict in favor of the document. */
-export function classifyMatch(alignment: Alignment, isNearDriver: boolean): MatchClass {
+function classifyFields(alignment: Alignment, isNearDriver: boolean): MatchClass {
   const { name, street } = alignment;
   const isOnStreet =
     street &&
@@ -168,4 +175,21 @@ export function classifyMatch(alignment: Alignment, isNearDriver: boolean): Matc
   }
   if (houseNumberDifference <= MAX_NEARBY_DIFFERENCE) return 'nearbyAddress';
   return isPartialMatch(alignment) ? 'partial' : 'none';
+}
+
+/** False for "2 large" against 2 Large St, and for "the school" against School Apartments. */
+function hasDistinctiveMatch({ query, document, name, street }: Alignment): boolean {
+  if (street && (street.hasType || !document.street.type)) return true;
+  if (!name) return false;
+  const nameKeywords = document.name.slice(name.fieldStart, name.fieldEnd).filter(isKeyword);
+  return nameKeywords.length > 1 || hasPropertySuffix(name, query);
+}
+
+/** `isNearDriver` confirms a match that the text alone leaves uncertain. */
+export function classifyMatch(alignment: Alignment, isNearDriver: boolean): MatchClass {
+  const matchClass = classifyFields(alignment, isNearDriver);
+  if (matchClass === 'none' || isNearDriver || !isProseWithoutLocality(alignment)) {
+    return matchClass;
+  }
+  return hasDistinctiveMatch(alignment) ? matchClass : 'partial';
 }

@@ -1,4 +1,10 @@
-import { getExtraTokenAfter, getExtraTokenBefore, isExtraToken, type Alignment } from './alignment';
+import {
+  countExtraTokens,
+  getExtraTokenAfter,
+  getExtraTokenBefore,
+  isExtraToken,
+  type Alignment,
+} from './alignment';
 import type { PhraseMatch } from './phrase-match';
 import { hasZipFormat, type QueryToken } from './query';
 import { spellingsOfState } from './states';
@@ -6,6 +12,7 @@ import { joinTokens } from './tokenizer';
 
 /** ZIPs with a common prefix of this length are in one area. */
 const ZIP_AREA_PREFIX_LENGTH = 2;
+const CUSTOMER_NAME_TOKEN_COUNT = 2;
 
 /** "San Fran" matches San Francisco, but "Spring" does not match Springfield. */
 function matchesCity({ city, query }: Alignment): boolean {
@@ -17,6 +24,11 @@ function matchesCity({ city, query }: Alignment): boolean {
 /** Whether the query contains the document's city or ZIP. */
 export function matchesLocality(alignment: Alignment): boolean {
   return alignment.zip?.isComplete === true || matchesCity(alignment);
+}
+
+/** Whether the query has more extra tokens than a customer's name, and not the city or ZIP. */
+export function isProseWithoutLocality(alignment: Alignment): boolean {
+  return countExtraTokens(alignment) > CUSTOMER_NAME_TOKEN_COUNT && !matchesLocality(alignment);
 }
 
 function hasDifferentZip(alignment: Alignment, trailingTokens: QueryToken[]): boolean {
@@ -46,7 +58,7 @@ function hasDifferentState(alignment: Alignment, trailingTokens: QueryToken[]): 
   });
 }
 
-function couldBeCityName(token: QueryToken | undefined): boolean {
+export function couldBeCityName(token: QueryToken | undefined): boolean {
   return token !== undefined && token.normalized.length > 1 && !/\d/.test(token.normalized);
 }
 

@@ -1,4 +1,4 @@
-import { getTokenWeight, type QueryToken } from './query';
+import { getTokenWeight, isSignificant, type QueryToken } from './query';
 import { COMPOUND, matchToken, PREFIX, type TokenMatch } from './token-match';
 import { isKeyword, type Token } from './tokenizer';
 
@@ -153,6 +153,14 @@ function extendMatch(
 
 export function getMatchedTokens(query: QueryToken[], phrase: PhraseMatch): QueryToken[] {
   return query.slice(phrase.queryStart, phrase.queryEnd);
+}
+
+/** One noise word may connect adjacent matches, as in "Oak Ridge off Lamar". */
+export function areAdjacent(first: PhraseMatch, second: PhraseMatch, query: QueryToken[]): boolean {
+  const gapStart = Math.min(first.queryEnd, second.queryEnd);
+  const gapEnd = Math.max(first.queryStart, second.queryStart);
+  const gapKeywords = query.slice(gapStart, gapEnd).filter(isKeyword);
+  return gapKeywords.length <= 1 && !gapKeywords.some(isSignificant);
 }
 
 export function isBareNumber({ queryStart, queryEnd }: PhraseMatch, query: QueryToken[]): boolean {

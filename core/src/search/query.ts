@@ -18,6 +18,7 @@ export interface Query {
 /** Bounds the cost of a query. Prose of the maximum search length has about this many tokens. */
 const MAX_QUERY_TOKENS = 70;
 const MAX_LOOKUP_TOKENS = 8;
+const MAX_SHORT_QUERY_KEYWORDS = 4;
 const MAX_STREET_TOKENS = 6;
 const TOKEN_WEIGHTS = { optional: 0.01, noise: 0.6, generic: 0.7, distinctive: 1 };
 
@@ -73,6 +74,11 @@ export function isSignificant(token: QueryToken): boolean {
 
 export function isGeneric(token: Token): boolean {
   return GENERIC_WORDS.has(token.normalized);
+}
+
+/** A long query has enough words that some match a field by chance. */
+export function isLongQuery({ keywords }: Query): boolean {
+  return keywords.length > MAX_SHORT_QUERY_KEYWORDS;
 }
 
 export function isSingleGenericWord({ keywords }: Query): boolean {

@@ -1,7 +1,7 @@
 import { alignQuery, countExtraTokens, type Alignment } from './alignment';
 import { classifyMatch, type MatchClass } from './classification';
 import type { SearchDocument } from './document';
-import { matchesLocality } from './locality';
+import { isProseWithoutLocality, matchesLocality } from './locality';
 import { isSignificant, type Query } from './query';
 import type { Position } from '../api/fields';
 import type { PropertyDetails } from '../api/properties';
@@ -32,6 +32,8 @@ const NEAR_DRIVER_METERS = 15_000;
 const LOCAL_METERS = 80_000;
 /** A name in a long text is a coincidence if another property outscores it by this much. */
 const INCIDENTAL_SCORE_MARGIN = 0.3;
+/** Prose matches some property in the country by chance, but rarely one near the driver. */
+const PROSE_DISTANCE_WEIGHT = 3;
 const MAP_BONUS = 0.002;
 
 /** Only breaks ties within a city, and exceeds the cost of a typo from about 100 km. */
@@ -48,8 +50,9 @@ export function scoreCandidate<T extends Rankable>(
   const alignment = alignQuery(query, document);
   const meters = position ? distanceMeters(position, property) : null;
   const matchClass = classifyMatch(alignment, meters !== null && meters < NEAR_DRIVER_METERS);
-  const score =
-    alignment.score - getDistancePenalty(meters ?? 0) + (property.hasMap ? MAP_BONUS : 0);
+  const distanceWeight = isProseWithoutLocality(alignment) ? PROSE_DISTANCE_WEIGHT : 1;
+  const distancePenalty = distanceWeight * getDistancePenalty(meters ?? 0);
+  const score = alignment.score - distancePenalty + (property.hasMap ? MAP_BONUS : 0);
   return { property, alignment, matchClass, distanceMeters: meters, score };
 }
 

@@ -1,8 +1,5 @@
-import { createLocalSearch } from '@whichdoor/core/search/local';
-import { startTestServer } from '@whichdoor/test/server/test-server';
-import { afterAll, describe, expect, test } from 'vitest';
-
-import { addProperties } from '../properties/catalogue';
+import { describeSearchModes } from '@whichdoor/test/server/search-modes';
+import { expect, test } from 'vitest';
 
 const AUSTIN = { city: 'Austin', region: 'TX', postalCode: '78745', lat: 30.2, lng: -97.8 };
 const SOUTH_AUSTIN = { ...AUSTIN, lat: 30.15 };
@@ -35,20 +32,7 @@ const CATALOGUE = [
   ['桜ハイツ', '3 Post St', BAY],
 ].map(([name, street, locality]) => ({ name, street, ...locality }));
 
-const server = await startTestServer();
-afterAll(server.stop);
-await addProperties(server.db, CATALOGUE, server.clock.now());
-const driver = await server.addUser();
-
-async function searchOnline(q, { lat, lng } = {}) {
-  const { body } = await driver.http.get('/properties').query({ q, lat, lng }).expect(200);
-  return body.items;
-}
-
-describe.each([
-  ['online', searchOnline],
-  ['offline', createLocalSearch(CATALOGUE)],
-])('%s', (_mode, search) => {
+await describeSearchModes(CATALOGUE, (search) => {
   async function findFullMatchNames(text, position) {
     const results = await search(text, position);
     return results.filter(({ match }) => match === 'full').map(({ name }) => name);

@@ -10,7 +10,7 @@ import {
   toStreetTerm,
 } from './terms';
 import { joinDigitGroups, parseHouseNumbers } from '../house-numbers';
-import { DIRECTIONS } from '../lexicon';
+import { DIRECTIONS, STREET_TYPES } from '../lexicon';
 import { getLongestTokens, hasZipFormat, isSignificant, type QueryToken } from '../query';
 import { joinTokens } from '../tokenizer';
 
@@ -120,7 +120,7 @@ export function buildEmbeddedNameFilter(
   corrections?: Corrections,
 ): TermFilter {
   const keys = getNgrams(keywords, minLength, maxLength)
-    .filter(isMostlySignificant)
+    .filter((ngram) => isMostlySignificant(ngram) && !ngram.every((token) => token.numeralKind))
     .flatMap((ngram) => getKeyVariants(ngram, corrections));
   return [keys.map(toNameTerm)];
 }
@@ -147,6 +147,14 @@ export function buildStreetFilter(keywords: QueryToken[]): TermFilter {
   return [ngrams.map((ngram) => toStreetTerm(joinTokens(ngram)))];
 }
 
+/** The "2" of "3.2 mi" is not a street name, but that of "3 2 St" or "3 2 N" is. */
+function startsWithBareNumber([first, second]: QueryToken[]): boolean {
+  const nextWord = second?.normalized ?? '';
+  return (
+    first?.numeralKind === 'cardinal' && !STREET_TYPES.has(nextWord) && !DIRECTIONS.has(nextWord)
+  );
+}
+
 /** Returns the key of each street name that `tokens` could start with. */
 function getStreetKeys(tokens: QueryToken[], corrections?: Corrections): string[] {
   const [first] = tokens;
@@ -155,6 +163,7 @@ function getStreetKeys(tokens: QueryToken[], corrections?: Corrections): string[
   const suffixes = canSkipFirst ? [tokens, tokens.slice(1)] : [tokens];
   return suffixes
     .flatMap((suffix) => getLeadingNgrams(suffix, MAX_STREET_NAME_TOKENS))
+    .slice(startsWithBareNumber(tokens) ? 1 : 0)
     .flatMap((ngram) => getKeyVariants(ngram, corrections));
 }
 

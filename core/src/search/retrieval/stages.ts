@@ -131,6 +131,16 @@ function buildNameInLocalityFilters({ query: { keywords } }: StageInput): TermFi
   return applyScopes([anyName], [buildLocalityFilter(keywords)]);
 }
 
+function isDistinctive(token: QueryToken): boolean {
+  if (token.numeralKind || token.isNoise || isGeneric(token)) return false;
+  return token.normalized.length >= MIN_DISTINCTIVE_LENGTH;
+}
+
+function getDistinctiveWords(keywords: QueryToken[], corrections: Corrections): string[] {
+  const tokens = getLongestTokens(keywords.filter(isDistinctive));
+  return tokens.flatMap((token) => getKeyVariants([token], corrections));
+}
+
 function buildEmbeddedFilters(input: StageInput): TermFilter[] {
   const { query, corrections } = input;
   const { keywords } = query;
@@ -143,14 +153,14 @@ function buildEmbeddedFilters(input: StageInput): TermFilter[] {
     buildEmbeddedNameFilter(keywords, 2, 2, corrections),
     buildAllKeywordsFilter(significantKeywords, corrections),
     buildNearbyAddressFilter(keywords, corrections),
-    buildEmbeddedNameFilter(keywords, 1, 1),
   ];
-  return applyScopes(filters, buildFuzzyScopes(input));
-}
-
-function isDistinctive(token: QueryToken): boolean {
-  if (token.numeralKind || token.isNoise || isGeneric(token)) return false;
-  return token.normalized.length >= MIN_DISTINCTIVE_LENGTH;
+  const anyFirstWord = [getDistinctiveWords(keywords, corrections).map(toNamePrefixTerm)];
+  const scopes = buildFuzzyScopes(input);
+  return [
+    ...applyScopes(filters, scopes),
+    ...applyScopes([anyFirstWord], [buildLocalityFilter(keywords)]),
+    ...applyScopes([buildEmbeddedNameFilter(keywords, 1, 1)], scopes),
+  ];
 }
 
 function buildPartialFilters({
@@ -158,8 +168,8 @@ function buildPartialFilters({
   position,
   corrections,
 }: StageInput): TermFilter[] {
-  const distinctiveTokens = getLongestTokens(keywords.filter(isDistinctive));
-  const words = distinctiveTokens.flatMap((token) => getKeyVariants([token], corrections));
+  const distinctiveCount = keywords.filter(isDistinctive).length;
+  const words = getDistinctiveWords(keywords, corrections);
   const houseNumbers = getHouseNumberTokens(keywords).flatMap(parseHouseNumbers);
   const anyHouseNumber = [houseNumbers.map(toHouseNumberTerm)];
   const houseNumberAndWord = [...anyHouseNumber, words];
@@ -170,7 +180,7 @@ function buildPartialFilters({
     ...applyScopes([anyHouseNumber, anyWord, anyBigram], [locality]),
     ...applyScopes([houseNumberAndWord, anyBigram, anyWord], buildAreaFilters(position, ['metro'])),
     ...applyScopes([houseNumberAndWord, anyBigram], [NATIONWIDE]),
-    ...applyScopes([anyWord], distinctiveTokens.length <= MAX_ANY_WORD_TOKENS ? [NATIONWIDE] : []),
+    ...applyScopes([anyWord], distinctiveCount <= MAX_ANY_WORD_TOKENS ? [NATIONWIDE] : []),
   ];
 }
 

@@ -1,0 +1,58 @@
+import type { Assignment } from './assignments';
+import { areAdjacent, getMatchedTokens, type PhraseMatch } from './phrase-match';
+import { isLongQuery, isSignificant, type Query, type QueryToken } from './query';
+import { MAX_NEARBY_DIFFERENCE, type StreetMatch } from './street-match';
+
+const ADDRESS_FIELDS: Assignment['field'][] = ['street', 'city', 'zip'];
+
+/** False if `match` has only numbers and noise: "3.2 mi" is not 3 2nd St, nor "have a" A St. */
+function hasSignificantWord(match: PhraseMatch, tokens: QueryToken[]): boolean {
+  return getMatchedTokens(tokens, match).some(
+    (token) => isSignificant(token) && token.numeralKind !== 'cardinal',
+  );
+}
+
+/** Whether the query has other significant tokens, but no other match next to `match`. */
+function isIsolated(match: PhraseMatch, others: Assignment[], tokens: QueryToken[]): boolean {
+  if (others.some((other) => areAdjacent(match, other.match, tokens))) return false;
+  const matchedTokens = getMatchedTokens(tokens, match);
+  return tokens.some((token) => isSignificant(token) && !matchedTokens.includes(token));
+}
+
+function isIncidentalStreet(
+  match: StreetMatch,
+  others: Assignment[],
+  tokens: QueryToken[],
+): boolean {
+  if (match.hasType) return false;
+  if (!hasSignificantWord(match, tokens)) return true;
+  const hasHouseNumber = (match.houseNumberDifference ?? Infinity) <= MAX_NEARBY_DIFFERENCE;
+  return !hasHouseNumber && isIsolated(match, others, tokens);
+}
+
+function isIncidental(
+  { field, match }: Assignment,
+  others: Assignment[],
+  tokens: QueryToken[],
+): boolean {
+  if ('hasType' in match) return isIncidentalStreet(match, others, tokens);
+  if (field === 'city') {
+    const isExact = match.isComplete && match.typoCount === 0;
+    if (isExact && others.length > 0) return false;
+    return !hasSignificantWord(match, tokens) || isIsolated(match, others, tokens);
+  }
+  if (field === 'houseNumber') {
+    const hasAddressField = others.some((other) => ADDRESS_FIELDS.includes(other.field));
+    return !hasAddressField && isIsolated(match, others, tokens);
+  }
+  return field === 'nameRemainder' && isIsolated(match, others, tokens);
+}
+
+/** Returns the weak matches that a long text has by chance, such as "mail" for Main St. */
+export function findIncidentalAssignments(assignments: Assignment[], query: Query): Assignment[] {
+  if (!isLongQuery(query)) return [];
+  return assignments.filter((assignment) => {
+    const others = assignments.filter((other) => other !== assignment);
+    return isIncidental(assignment, others, query.tokens);
+  });
+}
