@@ -1,8 +1,8 @@
-import { alignQuery, getExtraTokenAfter } from './alignment';
+import { alignQuery, getExtraTokenAfter, isExtraToken } from './alignment';
 import { isSameStreet } from './classification';
 import type { SearchDocument } from './document';
 import { DIRECTIONS } from './lexicon';
-import { detectLocalityConflict } from './locality';
+import { couldBeCityName, detectLocalityConflict, matchesLocality } from './locality';
 import { hasZipFormat, type Query } from './query';
 import { isKeyword } from './tokenizer';
 
@@ -19,5 +19,11 @@ export function matchesExactAddress(query: Query, document: SearchDocument): boo
     street.missingDirections.length > 0 ||
     DIRECTIONS.has(getExtraTokenAfter(alignment, street)?.normalized ?? '');
   if (hasDifferentDirections || unmatchedKeywords.some(hasZipFormat)) return false;
+
+  // `detectLocalityConflict` stops at a noise word, so it accepts "rear entrance, Dallas".
+  const couldNameCity = tokens
+    .slice(street.queryEnd)
+    .some((token) => isExtraToken(alignment, token) && couldBeCityName(token));
+  if (couldNameCity && !matchesLocality(alignment)) return false;
   return isSameStreet(alignment, street) && detectLocalityConflict(alignment, street) === 'none';
 }

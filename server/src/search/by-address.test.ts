@@ -15,6 +15,7 @@ await changeProperty(server.db, hiddenId, { status: 'hidden' }, server.clock.now
 
 test.each([
   ['separate fields', { street: '1200 North Lamar Boulevard', city: 'Austin', region: 'Texas' }],
+  ['one line with an instruction', { street: '1200 N Lamar Blvd rear entrance, gate code 4471' }],
   ['one line with a unit', { street: '1200 N Lamar Blvd Apt 4, Austin, TX 78745' }],
 ])('finds the property for an address in %s', async (_description, address) => {
   expect(await findOnlyPropertyAt(server.db, [address])).toEqual([lamarId]);
@@ -25,6 +26,8 @@ test.each([
   ['a different direction', '1200 S Lamar Blvd'],
   ['a missing direction', '1200 Lamar Blvd'],
   ['a different city', '1200 N Lamar Blvd, Dallas'],
+  ['a different city after an instruction', '1200 N Lamar Blvd rear entrance, Dallas'],
+  ['a misspelled city after an instruction', '1200 N Lamar Blvd rear entrance, Astin'],
   ['a different ZIP', '1200 N Lamar Blvd, Austin 78701'],
   ['a typo', '1200 N Lamer Blvd'],
   ['a prefix', '1200 N Lam'],
