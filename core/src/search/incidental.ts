@@ -3,7 +3,9 @@ import { areAdjacent, getMatchedTokens, type PhraseMatch } from './phrase-match'
 import { isLongQuery, isSignificant, type Query, type QueryToken } from './query';
 import { MAX_NEARBY_DIFFERENCE, type StreetMatch } from './street-match';
 
-const ADDRESS_FIELDS: Assignment['field'][] = ['street', 'city', 'zip'];
+function isLocality({ field }: Assignment): boolean {
+  return field === 'city' || field === 'zip';
+}
 
 /** False if `match` has only numbers and noise: "3.2 mi" is not 3 2nd St, nor "have a" A St. */
 function hasSignificantWord(match: PhraseMatch, tokens: QueryToken[]): boolean {
@@ -19,13 +21,22 @@ function isIsolated(match: PhraseMatch, others: Assignment[], tokens: QueryToken
   return tokens.some((token) => isSignificant(token) && !matchedTokens.includes(token));
 }
 
+/** True for "4500 US 19", whose street has two tokens, and for "701 A, Galt". */
+function isEvidentAddress(match: StreetMatch, others: Assignment[], tokens: QueryToken[]): boolean {
+  if (match.houseNumberDifference !== 0) return false;
+  if (match.fieldEnd - match.fieldStart > 1) return true;
+  return others
+    .filter((other) => isLocality(other) && other.match.queryStart >= match.queryEnd)
+    .some((locality) => areAdjacent(match, locality.match, tokens));
+}
+
 function isIncidentalStreet(
   match: StreetMatch,
   others: Assignment[],
   tokens: QueryToken[],
 ): boolean {
   if (match.hasType) return false;
-  if (!hasSignificantWord(match, tokens)) return true;
+  if (!hasSignificantWord(match, tokens)) return !isEvidentAddress(match, others, tokens);
   const hasHouseNumber = (match.houseNumberDifference ?? Infinity) <= MAX_NEARBY_DIFFERENCE;
   return !hasHouseNumber && isIsolated(match, others, tokens);
 }
@@ -38,11 +49,12 @@ function isIncidental(
   if ('hasType' in match) return isIncidentalStreet(match, others, tokens);
   if (field === 'city') {
     const isExact = match.isComplete && match.typoCount === 0;
-    if (isExact && others.length > 0) return false;
+    const isHalfTyped = match.isAnchored && match.queryEnd === tokens.length;
+    if ((isExact || isHalfTyped) && others.length > 0) return false;
     return !hasSignificantWord(match, tokens) || isIsolated(match, others, tokens);
   }
   if (field === 'houseNumber') {
-    const hasAddressField = others.some((other) => ADDRESS_FIELDS.includes(other.field));
+    const hasAddressField = others.some((other) => other.field === 'street' || isLocality(other));
     return !hasAddressField && isIsolated(match, others, tokens);
   }
   return field === 'nameRemainder' && isIsolated(match, others, tokens);

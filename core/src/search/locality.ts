@@ -1,12 +1,6 @@
-import {
-  countExtraTokens,
-  getExtraTokenAfter,
-  getExtraTokenBefore,
-  isExtraToken,
-  type Alignment,
-} from './alignment';
+import { getExtraTokenAfter, getExtraTokenBefore, isExtraToken, type Alignment } from './alignment';
 import type { PhraseMatch } from './phrase-match';
-import { hasZipFormat, type QueryToken } from './query';
+import { hasZipFormat, isSignificant, type QueryToken } from './query';
 import { spellingsOfState } from './states';
 import { joinTokens } from './tokenizer';
 
@@ -26,9 +20,12 @@ export function matchesLocality(alignment: Alignment): boolean {
   return alignment.zip?.isComplete === true || matchesCity(alignment);
 }
 
-/** Whether the query has more extra tokens than a customer's name, and not the city or ZIP. */
+/** Whether the query has more extra words than a customer's name, and not the city or ZIP. */
 export function isProseWithoutLocality(alignment: Alignment): boolean {
-  return countExtraTokens(alignment) > CUSTOMER_NAME_TOKEN_COUNT && !matchesLocality(alignment);
+  const extraWords = alignment.unmatchedKeywords.filter(
+    (token) => isSignificant(token) && !token.numeralKind,
+  );
+  return extraWords.length > CUSTOMER_NAME_TOKEN_COUNT && !matchesLocality(alignment);
 }
 
 function hasDifferentZip(alignment: Alignment, trailingTokens: QueryToken[]): boolean {

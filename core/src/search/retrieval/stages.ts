@@ -21,7 +21,7 @@ import {
   differsOnlyInHouseNumber,
   differsOnlyInZip,
   hasConfidentMatch,
-  hasConfidentMultiWordName,
+  hasNameAndLocality,
 } from './stop-conditions';
 import { getBigrams, toHouseNumberTerm, toNamePrefixTerm, toStreetTerm } from './terms';
 import type { Position } from '../../api/fields';
@@ -126,8 +126,9 @@ function buildCorrectedFilters(input: StageInput): TermFilter[] {
   ];
 }
 
-function buildNameInLocalityFilters({ query: { keywords } }: StageInput): TermFilter[] {
-  const anyName = buildEmbeddedNameFilter(keywords, 1, MAX_NAME_TOKENS);
+function buildNameInLocalityFilters({ query, corrections }: StageInput): TermFilter[] {
+  const { keywords } = query;
+  const anyName = buildEmbeddedNameFilter(keywords, 1, MAX_NAME_TOKENS, corrections);
   return applyScopes([anyName], [buildLocalityFilter(keywords)]);
 }
 
@@ -200,9 +201,9 @@ export const STAGES: Stage[] = [
   { isFuzzy: true, buildFilters: buildCorrectedFilters, isConclusive: hasConfidentMatch },
   // A complete name and its city or ZIP, among extra words.
   {
-    isFuzzy: false,
+    isFuzzy: true,
     buildFilters: buildNameInLocalityFilters,
-    isConclusive: hasConfidentMultiWordName,
+    isConclusive: hasNameAndLocality,
   },
   // A complete name among extra words, or several misspelled words.
   {

@@ -15,9 +15,9 @@ export function hasConfidentMatch({ full: [best] }: MatchPartition): boolean {
 }
 
 /** One word is not enough: the customer Madison Washington is not Washington in Madison. */
-export function hasConfidentMultiWordName(matches: MatchPartition): boolean {
-  const alignment = matches.full[0]?.alignment;
-  if (!alignment?.name || !hasConfidentMatch(matches)) return false;
+export function hasNameAndLocality({ full: [best] }: MatchPartition): boolean {
+  const alignment = best?.alignment;
+  if (!alignment?.name || !matchesLocality(alignment)) return false;
   return countSignificantTokens(alignment, alignment.name) > 1;
 }
 
