@@ -15,7 +15,7 @@ interface OverlayLabelProps {
 export function OverlayLabel({ label, icon }: OverlayLabelProps): ReactNode {
   return (
     <DarkPaletteProvider>
-      <View className="max-w-full shrink flex-row items-center gap-1.5 rounded-full bg-dark-card px-3 py-1.5">
+      <View className="max-w-full shrink flex-row items-center gap-1.5 rounded-full bg-dark-fill px-3 py-1.5">
         {icon && <Icon name={icon} size={15} />}
         <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3} className="shrink">
           {label}
