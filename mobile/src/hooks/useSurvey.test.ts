@@ -58,11 +58,19 @@ describe('a survey that the server refuses', () => {
     expect(getOfflineCopy().nextSurveyAt).toBe(retryAt.toISOString());
   });
 
+  test('refetches the property', async () => {
+    await expect(surveyRef.current.submitSurvey()).rejects.toMatchObject({ code: 'survey_limit' });
+    await flushPromises();
+
+    expect(getOfflineCopy().surveyCount).toBe(1);
+  });
+
   test('does not revert a map that arrived during its request', async () => {
     const releaseResponses = phone.network.delayResponses('submitSurvey');
     const submission = surveyRef.current.submitSurvey();
     const newMap = server.addMap(property.id);
     await refreshProperty(phone.account, property.id);
+    phone.network.delayResponses('getProperty');
 
     releaseResponses();
 

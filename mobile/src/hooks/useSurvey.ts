@@ -7,7 +7,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { hasErrorCode } from '@/lib/api/failures';
-import { getLatestProperty, updatePropertyCaches } from '@/lib/api/properties';
+import { getLatestProperty, refreshProperty, updatePropertyCaches } from '@/lib/api/properties';
 import { formatDateTime } from '@/lib/format';
 import type { SurveyDraft } from '@/lib/offline/schemas';
 import { showErrorToast } from '@/store/toast';
@@ -73,9 +73,11 @@ export function useSurvey(property: Property): Survey {
     } catch (error) {
       if (hasErrorCode(error, 'survey_limit') && error.retryAt) {
         await surveyDrafts.delete(property.id);
-        const latestProperty = getLatestProperty(account, property.id) ?? property;
+        const latestProperty = getLatestProperty(account, property.id);
         const nextSurveyAt = error.retryAt.toISOString();
-        updatePropertyCaches(account, { ...latestProperty, nextSurveyAt });
+        if (latestProperty) updatePropertyCaches(account, { ...latestProperty, nextSurveyAt });
+        // The cached copy missed the earlier survey, so its other fields may be stale too.
+        void refreshProperty(account, property.id);
       }
       throw error;
     }

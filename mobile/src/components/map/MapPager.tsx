@@ -58,17 +58,20 @@ export function MapPager({
   renderMap,
 }: MapPagerProps): ReactNode {
   const carouselRef = useRef<CarouselRef>(null);
+  const isSyncingIndexRef = useRef(false);
   const [defaultIndex] = useState(activeMap.index);
 
   // `activeMap.index` also changes without a swipe, when `maps` is refetched or the app goes offline.
   useEffect(() => {
     if (carouselRef.current?.getCurrentIndex() === activeMap.index) return;
+    isSyncingIndexRef.current = true;
     carouselRef.current?.scrollTo({ index: activeMap.index, animated: false });
+    isSyncingIndexRef.current = false;
   }, [activeMap.index]);
 
   function handleSnapToItem(index: number): void {
     // `scrollTo` also calls this, and must not turn the offline fallback into a selection.
-    if (index !== activeMap.index) activeMap.selectIndex(index);
+    if (!isSyncingIndexRef.current) activeMap.selectIndex(index);
   }
 
   // With `keyExtractor`, the carousel would follow a superseded map instead of `activeMap.index`.

@@ -78,3 +78,15 @@ test('a property stays deleted when a network error follows its 404', async () =
 
   expect(getLatestProperty(phone.account, property.id)).toBeUndefined();
 });
+
+test('a superseded 404 does not delete a restored property', async () => {
+  await server.moderatorApi.updateProperty(property.id, { status: 'hidden' });
+  const deliverNotFound = await startDelayedRequest(prefetchProperty);
+  await server.moderatorApi.updateProperty(property.id, { status: 'active' });
+  const deliverProperty = await startDelayedRequest(refreshProperty);
+
+  await deliverProperty();
+  await deliverNotFound();
+
+  expect(getCurrentMapId()).toBe(property.currentMap.id);
+});

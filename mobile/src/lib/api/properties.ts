@@ -47,7 +47,9 @@ async function fetchProperty(
     if (!context.signal.aborted) writeCachedProperty(account, property);
     return property;
   } catch (error) {
-    if (hasErrorCode(error, 'not_found')) deleteCachedProperty(account, id);
+    if (hasErrorCode(error, 'not_found') && !context.signal.aborted) {
+      deleteCachedProperty(account, id);
+    }
     throw error;
   }
 }
