@@ -136,6 +136,25 @@ test('a tap on the map opens the viewer', async ({ openApp }) => {
   await expect(phone.getButton('Zoom in')).toBeVisible();
 });
 
+test('the viewer keeps its zoom when older maps arrive', async ({ openApp }) => {
+  const phone = await openApp();
+  await phone.disableLongTimers();
+  const releaseRequests = await phone.network.holdRequests(/^GET \/properties\//);
+  await openSearchResult(phone, 'oak ridge', 'Oak Ridge Apartments');
+  await phone.tapButton('Open map full screen');
+  await expect(phone.getButton('Zoom in')).toBeVisible();
+  const getMapWidth = async () => (await getStableBox(getMapImage(phone))).width;
+  const fittedWidth = await getMapWidth();
+  await phone.tapButton('Zoom in');
+  await expect.poll(getMapWidth).toBeGreaterThan(1.5 * fittedWidth);
+
+  await releaseRequests();
+
+  // The pins arrive in the same response as the older map.
+  await expect(phone.getField('Unit or building')).toBeVisible();
+  expect(await getMapWidth()).toBeGreaterThan(1.5 * fittedWidth);
+});
+
 test('Navigate opens the maps app at the coordinates', async ({ openApp }) => {
   const phone = await openApp({ path: '/property/{oakRidge}' });
 
