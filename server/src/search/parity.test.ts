@@ -1,9 +1,7 @@
 import { createLocalSearch } from '@whichdoor/core/search/local';
-import { startTestServer } from '@whichdoor/test/server/test-server';
+import { createOnlineSearch } from '@whichdoor/test/server/search-modes';
 import fc from 'fast-check';
-import { afterAll, expect, test } from 'vitest';
-
-import { addProperties } from '../properties/catalogue';
+import { expect, test } from 'vitest';
 
 const NAMES = ['Oak Ridge', 'Oakridge Manor', 'Oak Park Apts II', 'The Willows', 'Willow Park'];
 const STREET_NAMES = ['N Oak St', 'Willow Ave', 'W 21st St'];
@@ -23,10 +21,7 @@ const CATALOGUE = LOCALITIES.flatMap((locality) =>
   })),
 );
 
-const server = await startTestServer();
-afterAll(server.stop);
-await addProperties(server.db, CATALOGUE, server.clock.now());
-const driver = await server.addUser();
+const searchOnline = await createOnlineSearch(CATALOGUE);
 const searchOffline = createLocalSearch(CATALOGUE);
 
 const exactText = fc
@@ -55,11 +50,8 @@ test.each([
 ])('online and offline search return the same results for %s', async (_description, queryText) => {
   await fc.assert(
     fc.asyncProperty(queryText, position, async (q, coordinates) => {
-      const { body } = await driver.http
-        .get('/properties')
-        .query({ q, ...coordinates })
-        .expect(200);
-      expect(summarizeResults(body.items)).toEqual(summarizeResults(searchOffline(q, coordinates)));
+      const results = await searchOnline(q, coordinates);
+      expect(summarizeResults(results)).toEqual(summarizeResults(searchOffline(q, coordinates)));
     }),
     { seed: 1, numRuns: 50 },
   );

@@ -1,25 +1,20 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { MemoryIndex } from './memory-index';
-import { StagedSearch } from './staged-search';
+import { createLocalSearch } from '../local';
 
 const MADISON = { city: 'Madison', region: 'WI', postalCode: '53703', lat: 43.1, lng: -89.4 };
 
-const index = new MemoryIndex();
-index.syncProperties([
+const CATALOGUE = [
   { name: 'Oak Ridge', street: '40 Pecan St', ...MADISON },
   { name: 'Washington Apartments', street: '9 Vine St', ...MADISON },
-]);
+];
 
 function countStages(text) {
-  const search = new StagedSearch(text, undefined, 20);
-  let stageCount = 0;
-  for (const stage of search.iterateStages()) {
-    stageCount += 1;
-    const candidates = index.findCandidates(search.buildLookup(stage));
-    for (const candidate of candidates) search.addCandidate(candidate);
-  }
-  return stageCount;
+  const index = new MemoryIndex();
+  const findCandidates = vi.spyOn(index, 'findCandidates');
+  createLocalSearch(CATALOGUE, index)(text);
+  return findCandidates.mock.calls.length;
 }
 
 test('an exact address with a wrong ZIP needs one stage', () => {
