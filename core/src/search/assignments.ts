@@ -1,5 +1,10 @@
 import type { SearchDocument } from './document';
-import { findPhraseMatches, isBareNumber, type PhraseMatch } from './phrase-match';
+import {
+  findPhraseMatches,
+  isBareNumber,
+  isTrailingPrefix,
+  type PhraseMatch,
+} from './phrase-match';
 import { isLongQuery, isSignificant, isSingleGenericWord, type Query } from './query';
 import { findStreetMatches, type StreetMatch } from './street-match';
 import type { Token } from './tokenizer';
@@ -69,7 +74,7 @@ function createAssignments(field: Field, matches: PhraseMatch[], query: Query): 
 /** Whether `match` covers its field, or is a prefix of it that ends the query. */
 export function isCompleteOrPrefix(match: PhraseMatch | undefined, query: Query): boolean {
   if (!match || match.isAmbiguous) return false;
-  return match.isComplete || (match.isAnchored && match.queryEnd === query.tokens.length);
+  return match.isComplete || isTrailingPrefix(match, query.tokens);
 }
 
 /** A prefix of a state or a ZIP counts only after other tokens. */

@@ -1,5 +1,5 @@
 import type { Assignment } from './assignments';
-import { areAdjacent, getMatchedTokens, type PhraseMatch } from './phrase-match';
+import { areAdjacent, getMatchedTokens, isTrailingPrefix, type PhraseMatch } from './phrase-match';
 import { isLongQuery, isSignificant, type Query, type QueryToken } from './query';
 import { MAX_NEARBY_DIFFERENCE, type StreetMatch } from './street-match';
 
@@ -49,8 +49,7 @@ function isIncidental(
   if ('hasType' in match) return isIncidentalStreet(match, others, tokens);
   if (field === 'city') {
     const isExact = match.isComplete && match.typoCount === 0;
-    const isHalfTyped = match.isAnchored && match.queryEnd === tokens.length;
-    if ((isExact || isHalfTyped) && others.length > 0) return false;
+    if ((isExact || isTrailingPrefix(match, tokens)) && others.length > 0) return false;
     return !hasSignificantWord(match, tokens) || isIsolated(match, others, tokens);
   }
   if (field === 'houseNumber') {

@@ -155,6 +155,11 @@ export function getMatchedTokens(query: QueryToken[], phrase: PhraseMatch): Quer
   return query.slice(phrase.queryStart, phrase.queryEnd);
 }
 
+/** Whether `match` starts a clause of its field and ends `query`, so it may be half typed. */
+export function isTrailingPrefix(match: PhraseMatch, query: QueryToken[]): boolean {
+  return match.isAnchored && match.queryEnd === query.length;
+}
+
 /** One noise word may connect adjacent matches, as in "Oak Ridge off Lamar". */
 export function areAdjacent(first: PhraseMatch, second: PhraseMatch, query: QueryToken[]): boolean {
   const gapStart = Math.min(first.queryEnd, second.queryEnd);

@@ -65,6 +65,10 @@ function isMostlySignificant(ngram: QueryToken[]): boolean {
   return significantCount > 0 && significantCount >= ngram.length - 1;
 }
 
+function hasNonNumeral(ngram: QueryToken[]): boolean {
+  return ngram.some((token) => !token.numeralKind);
+}
+
 /** Requires each of the longest `keywords`, alone or concatenated with an adjacent one. */
 export function buildAllKeywordsFilter(
   keywords: QueryToken[],
@@ -73,9 +77,7 @@ export function buildAllKeywordsFilter(
   return getLongestTokens(keywords).map((keyword) => {
     const index = keywords.indexOf(keyword);
     const bigrams = getNgrams(keywords.slice(Math.max(0, index - 1), index + 2), 2, 2);
-    const compounds = bigrams
-      .filter((bigram) => !bigram.every(({ numeralKind }) => numeralKind))
-      .flatMap((bigram) => getKeyVariants(bigram));
+    const compounds = bigrams.filter(hasNonNumeral).flatMap((bigram) => getKeyVariants(bigram));
     // The "2" of "II" is a prefix of many house numbers, so it is looked up only in a compound.
     if (keyword.numeralKind === 'roman' && index > 0) return [keyword.raw, ...compounds];
     return [...getKeyVariants([keyword], corrections), ...compounds];
@@ -120,7 +122,7 @@ export function buildEmbeddedNameFilter(
   corrections?: Corrections,
 ): TermFilter {
   const keys = getNgrams(keywords, minLength, maxLength)
-    .filter((ngram) => isMostlySignificant(ngram) && !ngram.every((token) => token.numeralKind))
+    .filter((ngram) => isMostlySignificant(ngram) && hasNonNumeral(ngram))
     .flatMap((ngram) => getKeyVariants(ngram, corrections));
   return [keys.map(toNameTerm)];
 }
